@@ -1,0 +1,1 @@
+export const breathe = {title: 'Breathe'} as const;

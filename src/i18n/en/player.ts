@@ -1,0 +1,67 @@
+export const player = {
+  play: 'Play',
+  pause: 'Pause',
+  playSound: 'Play {{name}}',
+  loop: 'Loop',
+  loopPlaying: 'Loop · Playing',
+  open: 'Open player, {{title}}',
+  openMixer: 'Open Mixer',
+  masterVolume: 'Volume',
+  paused: 'Paused',
+  pausedWithTimer: 'Paused · {{countdown}} left',
+  stopped: 'Stopped',
+  noTimer: 'No timer',
+  stopsIn: 'Stops in {{countdown}}',
+  fading: 'Fading out · {{countdown}}',
+  mixReplaced: 'Unsaved mix replaced',
+  loadFailed: '{{name}} couldn’t be played. Please try again.',
+  startFailed: 'Sound can’t start right now. Is a call in progress?',
+  soundsMissing_one: 'A sound in this mix is no longer available',
+  soundsMissing_other: '{{count}} sounds in this mix are no longer available',
+} as const;
+
+export const mixer = {
+  title: 'Mixer',
+  addToMix: '+ Mix',
+  inMix: 'In mix',
+  addSoundLabel: 'Add {{name}} to mix',
+  removeSoundLabel: 'Remove {{name}} from mix',
+  volumeLabel: '{{name}} volume',
+  addSound: 'Add a sound',
+  emptyHint: 'Blend up to {{count}} sounds, each at its own volume.',
+  full: 'Mix holds up to {{count}} sounds',
+  timer: 'Timer',
+  saved: 'Saved “{{name}}”',
+} as const;
+
+export const mixes = {
+  saveTitle: 'Save mix',
+  nameLabel: 'Mix name',
+  namePlaceholder: 'Rain night',
+  nameEmpty: 'Give your mix a name.',
+  nameTaken: 'You already have a mix with this name.',
+  replaceTitle: 'Replace “{{name}}”?',
+  replaceMessage:
+    'The saved mix will take the sounds and volumes that are in the Mixer now.',
+  replace: 'Replace',
+  play: 'Play {{name}}',
+  options: 'Options for {{name}}',
+  rename: 'Rename',
+  renameTitle: 'Rename mix',
+  deleteTitle: 'Delete “{{name}}”?',
+  deleteMessage: 'This can’t be undone.',
+  deleteSoothingMessage:
+    'The baby monitor uses this mix. Deleting it stops the monitor until you choose another.',
+} as const;
+
+export const timer = {
+  title: 'Sleep timer',
+  off: 'Off',
+  custom: 'Custom',
+  offHint: 'Plays until you stop it',
+  stopsAt: 'Fades out and stops at {{time}}',
+  waitingHint: 'Counts down while sound plays',
+  customLabel: 'Minutes',
+  customError: 'Enter a whole number from {{min}} to {{max}}.',
+  set: 'Set timer',
+} as const;

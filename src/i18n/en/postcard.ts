@@ -1,0 +1,1 @@
+export const postcard = {title: 'Moon Postcard'} as const;

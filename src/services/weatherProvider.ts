@@ -1,0 +1,13 @@
+import type {Coordinates} from './location';
+
+export interface WeatherConditions {
+  tempC: number;
+  /** A WMO weather code. */
+  conditionCode: number;
+  isDay: boolean;
+}
+
+export interface WeatherProvider {
+  /** Rejects on a timeout, an error status or an invalid reply. */
+  fetchConditions(coordinates: Coordinates): Promise<WeatherConditions>;
+}
