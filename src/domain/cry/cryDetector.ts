@@ -1,69 +1,100 @@
-import {PitchDetector} from 'pitchy';
-import {createEpisodeTracker, type CryEvent} from './episodeTracker';
-import {computeMeanSquare, convertToDbfs, MIN_LEVEL_DBFS} from './level';
+import {
+  createEpisodeTracker,
+  type CryEvent,
+  type TimeRange,
+} from './episodeTracker';
+import {createFrameAnalyzer, type Frame} from './frameAnalyzer';
+import {findInfantVoice} from './infantVoice';
 import {LEVEL_THRESHOLDS_DBFS, type Sensitivity} from './sensitivity';
+import {DETECTOR_SAMPLE_RATE, FRAME_LENGTH, FRAMES_PER_SEC} from './timing';
+import {
+  computeWindowLevelDbfs,
+  createWindowRule,
+  HISTORY_FRAME_COUNT,
+  STEP_FRAME_COUNT,
+  WINDOW_FRAME_COUNT,
+} from './windowRule';
 
-export type {CryEvent};
-
-export const DETECTOR_SAMPLE_RATE = 16000;
+export {DETECTOR_SAMPLE_RATE, type CryEvent};
 
 export type CryDetector = {
+  /**
+   * Takes the next mono samples at DETECTOR_SAMPLE_RATE, in a block of any
+   * length. The caller may reuse `samples` afterwards.
+   */
   processBlock(samples: Float32Array): CryEvent[];
+  /** RMS level of the last second: the value that the threshold applies to. */
   getLevelDbfs(): number;
 };
 
-const PITCH_FRAME_LENGTH = 512;
-
+/** See docs/cry-detection.md for the method and its measured accuracy. */
 export function createCryDetector(sensitivity: Sensitivity): CryDetector {
-  const pitchDetector = PitchDetector.forFloat32Array(PITCH_FRAME_LENGTH);
+  const thresholdDbfs = LEVEL_THRESHOLDS_DBFS[sensitivity];
+  const frameAnalyzer = createFrameAnalyzer(thresholdDbfs);
+  const windowRule = createWindowRule(thresholdDbfs);
   const episodeTracker = createEpisodeTracker();
-  const window = new Float32Array(DETECTOR_SAMPLE_RATE);
-  let sampleCount = 0;
-  let timeSec = 0;
-  let levelDbfs = MIN_LEVEL_DBFS;
-  let positiveEndTimesSec: number[] = [];
 
-  function hasCryPitch(): boolean {
-    return [0, 4000, 8000, 12000].some(offset => {
-      const [pitchHz, clarity] = pitchDetector.findPitch(
-        window.subarray(offset, offset + PITCH_FRAME_LENGTH),
-        DETECTOR_SAMPLE_RATE,
-      );
-      return clarity > 0.8 && pitchHz >= 250 && pitchHz <= 700;
-    });
+  const frameSamples = new Float32Array(FRAME_LENGTH);
+  let bufferedSampleCount = 0;
+  const history: Frame[] = [];
+  let totalFrameCount = 0;
+
+  function getWindowFrames(): Frame[] {
+    return history.slice(-WINDOW_FRAME_COUNT);
   }
 
-  function processWindow(): CryEvent | null {
-    timeSec += 1;
-    levelDbfs = convertToDbfs(computeMeanSquare(window));
-    positiveEndTimesSec = positiveEndTimesSec.filter(end => timeSec - end < 5);
-    if (levelDbfs <= LEVEL_THRESHOLDS_DBFS[sensitivity] || !hasCryPitch()) {
-      return episodeTracker.advanceTo(timeSec, null);
+  function findCrying(): TimeRange | null {
+    const voice = findInfantVoice(history);
+    if (voice === null) {
+      return null;
     }
-    positiveEndTimesSec.push(timeSec);
+    const discardedFrameCount = totalFrameCount - history.length;
+    return {
+      startSec: (discardedFrameCount + voice.startIndex) / FRAMES_PER_SEC,
+      endSec: (discardedFrameCount + voice.endIndex) / FRAMES_PER_SEC,
+    };
+  }
+
+  function processFrame(): CryEvent | null {
+    history.push(frameAnalyzer.analyzeFrame(frameSamples));
+    if (history.length > HISTORY_FRAME_COUNT) {
+      history.shift();
+    }
+    totalFrameCount++;
+    if (totalFrameCount % STEP_FRAME_COUNT !== 0) {
+      return null;
+    }
+    const isRuleSatisfied = windowRule.addWindow(getWindowFrames());
     return episodeTracker.advanceTo(
-      timeSec,
-      positiveEndTimesSec.length >= 3
-        ? {startSec: positiveEndTimesSec[0] - 1, endSec: timeSec}
-        : null,
+      totalFrameCount / FRAMES_PER_SEC,
+      isRuleSatisfied ? findCrying() : null,
     );
   }
 
-  return {
-    processBlock(samples) {
-      const events: CryEvent[] = [];
-      for (const sample of samples) {
-        window[sampleCount++] = sample;
-        if (sampleCount === window.length) {
-          sampleCount = 0;
-          const event = processWindow();
-          if (event) {
-            events.push(event);
-          }
+  function processBlock(samples: Float32Array): CryEvent[] {
+    const events: CryEvent[] = [];
+    let offset = 0;
+    while (offset < samples.length) {
+      const chunk = samples.subarray(
+        offset,
+        offset + FRAME_LENGTH - bufferedSampleCount,
+      );
+      frameSamples.set(chunk, bufferedSampleCount);
+      offset += chunk.length;
+      bufferedSampleCount += chunk.length;
+      if (bufferedSampleCount === FRAME_LENGTH) {
+        bufferedSampleCount = 0;
+        const event = processFrame();
+        if (event !== null) {
+          events.push(event);
         }
       }
-      return events;
-    },
-    getLevelDbfs: () => levelDbfs,
+    }
+    return events;
+  }
+
+  return {
+    processBlock,
+    getLevelDbfs: () => computeWindowLevelDbfs(getWindowFrames()),
   };
 }

@@ -15,7 +15,7 @@ export type EpisodeTracker = {
   advanceTo(timeSec: number, crying: TimeRange | null): CryEvent | null;
 };
 
-export const EPISODE_TIMEOUT_SEC = 20;
+const EPISODE_TIMEOUT_SEC = 20;
 const CONTINUED_INTERVAL_SEC = 1;
 
 /** Merges detections less than EPISODE_TIMEOUT_SEC apart into one episode. */
@@ -51,7 +51,13 @@ export function createEpisodeTracker(): EpisodeTracker {
   }
 
   return {
-    advanceTo: (timeSec, crying) =>
-      crying ? handleCrying(timeSec, crying) : handleNoCrying(timeSec),
+    advanceTo(timeSec, crying) {
+      // The rule stays satisfied for a few seconds after the last crying.
+      const isNewCrying =
+        crying !== null && (episode === null || crying.endSec > episode.endSec);
+      return isNewCrying
+        ? handleCrying(timeSec, crying)
+        : handleNoCrying(timeSec);
+    },
   };
 }
