@@ -50,4 +50,5 @@ export const errorRecovery = {
   title: 'Something went wrong',
   message: 'Your sounds, alarms and saved mixes are not affected.',
   action: 'Back to Home',
+  stopAlarm: 'Stop alarm',
 } as const;

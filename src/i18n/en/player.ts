@@ -28,9 +28,10 @@ export const mixer = {
   removeSoundLabel: 'Remove {{name}} from mix',
   volumeLabel: '{{name}} volume',
   addSound: 'Add a sound',
-  emptyHint: 'Blend up to {{count}} sounds, each at its own volume.',
+  emptyHint: 'Blend up to {{count}} sounds',
   full: 'Mix holds up to {{count}} sounds',
   timer: 'Timer',
+  timerLabel: 'Timer, {{countdown}} left',
   saved: 'Saved “{{name}}”',
 } as const;
 
@@ -62,6 +63,7 @@ export const timer = {
   stopsAt: 'Fades out and stops at {{time}}',
   waitingHint: 'Counts down while sound plays',
   customLabel: 'Minutes',
+  customPlaceholder: '{{min}} to {{max}}',
   customError: 'Enter a whole number from {{min}} to {{max}}.',
   set: 'Set timer',
 } as const;

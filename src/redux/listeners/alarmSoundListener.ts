@@ -1,0 +1,86 @@
+import {startAlarmVoice} from '../../audio/alarmVoice';
+import type {SoundCache} from '../../audio/soundCache';
+import type {Voice} from '../../audio/voice';
+import {getSound} from '../../domain/catalogue';
+import {MINUTE_MS, SECOND_MS} from '../../domain/time';
+import {t} from '../../i18n/i18n';
+import {selectRingingAlarm} from '../selectors/alarmSelectors';
+import {serializeTask} from '../serializeTask';
+import {failRinging, setAlarmPreview} from '../slices/alarmsSlice';
+import {pausePlayback} from '../slices/playerSlice';
+import {showToast} from '../slices/toastSlice';
+import {createDeadlineTimer} from './deadlineTimer';
+import type {ListenerContext} from './listenerContext';
+
+const PREVIEW_RAMP_MS = 2 * SECOND_MS;
+const PREVIEW_DURATION_MS = 10 * SECOND_MS;
+
+/** Plays the ramp of a ringing alarm, and the editor's preview. */
+export function startAlarmSoundListener(
+  context: ListenerContext,
+  soundCache: SoundCache,
+) {
+  const {services, dispatch, getState, watchState} = context;
+  const {alarmDevice, audioOutput} = services;
+  const stopPreview = () => dispatch(setAlarmPreview(null));
+  const previewTimer = createDeadlineTimer(context, stopPreview);
+  let rampVoice: Voice | null = null;
+  let previewVoice: Voice | null = null;
+
+  watchState(
+    ({alarms}) => [alarms.ringing?.alarmId, alarms.ringing?.rampStartsAt],
+    () => {
+      rampVoice?.stop();
+      rampVoice = null;
+      const {ringing} = getState().alarms;
+      const alarm = selectRingingAlarm(getState());
+      if (ringing && alarm) {
+        const ramp = {
+          soundId: alarm.soundId,
+          maxVolume: alarm.maxVolume,
+          startDelayMs: ringing.rampStartsAt - Date.now(),
+          rampMs: alarm.rampMin * MINUTE_MS,
+        };
+        rampVoice = startAlarmVoice(audioOutput, soundCache, ramp, () =>
+          dispatch(failRinging()),
+        );
+        dispatch(pausePlayback());
+        stopPreview();
+      }
+    },
+  );
+
+  // Also runs on each return to the app, to undo a full-screen launch that found nothing due.
+  watchState(
+    ({alarms, app}) => [
+      alarms.ringing !== null,
+      app.isReady,
+      app.isInForeground,
+    ],
+    serializeTask(() =>
+      getState().alarms.ringing
+        ? alarmDevice.beginRinging()
+        : alarmDevice.endRinging(),
+    ),
+  );
+
+  watchState(
+    state => state.alarms.preview,
+    preview => {
+      previewVoice?.stop();
+      previewVoice = null;
+      previewTimer.setDeadline(preview && Date.now() + PREVIEW_DURATION_MS);
+      if (preview) {
+        const ramp = {...preview, startDelayMs: 0, rampMs: PREVIEW_RAMP_MS};
+        previewVoice = startAlarmVoice(audioOutput, soundCache, ramp, () => {
+          stopPreview();
+          dispatch(
+            showToast(
+              t('player.loadFailed', {name: getSound(preview.soundId).name}),
+            ),
+          );
+        });
+      }
+    },
+  );
+}

@@ -1,0 +1,50 @@
+import {t} from '../../i18n/i18n';
+import type {NowPlaying} from '../../services/mediaControls';
+import type {RootState} from '../rootReducer';
+import {selectAudioConsumers} from '../selectors/audioSelectors';
+import {selectPlayerTitle} from '../selectors/playerSelectors';
+import {serializeTask} from '../serializeTask';
+import {pausePlayback, resumePlayback} from '../slices/playerSlice';
+import type {ListenerContext} from './listenerContext';
+
+/** Shown whenever the audio is open, because Android's foreground service depends on it. */
+function selectNowPlaying(state: RootState): NowPlaying | null {
+  if (!state.audio.isOpen) {
+    return null;
+  }
+  const consumers = selectAudioConsumers(state);
+  const appName = t('common.appName');
+  if (consumers.alarm || consumers.alarmPreview) {
+    return {title: t('alarm.title'), subtitle: appName, isPlaying: true};
+  }
+  const isAwaitingAlarm =
+    state.player.status === 'idle' &&
+    state.alarms.records.some(alarm => alarm.enabled);
+  const idleSubtitle = isAwaitingAlarm ? t('alarm.standingBy') : appName;
+  return {
+    title: selectPlayerTitle(state) || appName,
+    subtitle: consumers.monitor ? t('monitor.isOn') : idleSubtitle,
+    isPlaying: consumers.player,
+  };
+}
+
+export function startMediaControlsListener({
+  services,
+  dispatch,
+  getState,
+  watchState,
+}: ListenerContext) {
+  const {mediaControls} = services;
+
+  watchState(
+    selectNowPlaying,
+    serializeTask(() => {
+      const nowPlaying = selectNowPlaying(getState());
+      return nowPlaying ? mediaControls.show(nowPlaying) : mediaControls.hide();
+    }),
+  );
+
+  mediaControls.onCommand(command => {
+    dispatch(command === 'play' ? resumePlayback() : pausePlayback());
+  });
+}
