@@ -1,0 +1,131 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {getSound} from '../../domain/catalogue';
+import {useAppSelector} from '../../hooks/useStore';
+import {useTimerCountdown} from '../../hooks/useTimerCountdown';
+import {
+  selectHasItems,
+  selectPlaybackStatus,
+  selectPlayerTitle,
+} from '../../redux/selectors/playerSelectors';
+import {GAP, RADII} from '../../theme/metrics';
+import {createThemedStyles} from '../../theme/ThemeContext';
+import {useContentPadding} from '../layout/useContentPadding';
+import {CategoryScene} from '../scenes/CategoryScene';
+import {PlayerSheet} from '../sheets/PlayerSheet';
+import {AppText} from '../ui/AppText';
+import {FadeIn} from '../ui/FadeIn';
+import {Touchable} from '../ui/Touchable';
+import {PlayPauseButton} from './PlayPauseButton';
+
+/** The bottom padding that keeps a list's last row above the mini player. */
+export const MINI_PLAYER_CLEARANCE = 104;
+
+function PlaybackStatusText() {
+  const {t} = useTranslation();
+  const status = useAppSelector(selectPlaybackStatus);
+  const countdown = useTimerCountdown();
+  const texts =
+    countdown === null
+      ? {
+          idle: t('player.stopped'),
+          paused: t('player.paused'),
+          playing: t('player.noTimer'),
+          fading: t('player.noTimer'),
+        }
+      : {
+          idle: t('player.stopped'),
+          paused: t('player.pausedWithTimer', {countdown}),
+          playing: t('player.stopsIn', {countdown}),
+          fading: t('player.fading', {countdown}),
+        };
+  return (
+    <AppText
+      variant="caption"
+      isSecondary
+      numberOfLines={1}
+      style={useStyles().status}>
+      {texts[status]}
+    </AppText>
+  );
+}
+
+function MiniPlayerBar() {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const sideOffset = useContentPadding() - 8;
+  const title = useAppSelector(selectPlayerTitle);
+  const categoryId = useAppSelector(({player: {items}}) =>
+    items.length > 0 ? getSound(items[0].soundId).categoryId : 'customMixer',
+  );
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  return (
+    <>
+      <FadeIn
+        offsetY={24}
+        style={[
+          styles.bar,
+          {
+            left: sideOffset,
+            right: sideOffset,
+            bottom: Math.max(insets.bottom, GAP),
+          },
+        ]}>
+        <Touchable
+          aria-label={t('player.open', {title})}
+          onPress={() => setIsSheetOpen(true)}
+          style={styles.summary}>
+          <View style={styles.artwork}>
+            <CategoryScene categoryId={categoryId} variant="thumbnail" />
+          </View>
+          <View style={styles.text}>
+            <AppText variant="label" numberOfLines={1}>
+              {title}
+            </AppText>
+            <PlaybackStatusText />
+          </View>
+        </Touchable>
+        <PlayPauseButton size={46} />
+      </FadeIn>
+      {isSheetOpen && <PlayerSheet onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+}
+
+/** Floats over the bottom of a screen while the player holds sounds. */
+export function MiniPlayer() {
+  return useAppSelector(selectHasItems) ? <MiniPlayerBar /> : null;
+}
+
+const useStyles = createThemedStyles(theme => ({
+  bar: {
+    position: 'absolute',
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: 10,
+    backgroundColor: theme.floating,
+    borderWidth: 1,
+    borderColor: theme.cardBorder,
+    borderRadius: RADII.pill,
+    boxShadow: `0 8px 24px rgba(0, 10, 25, ${theme.isDark ? 0.45 : 0.16})`,
+  },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP,
+    padding: 9,
+  },
+  artwork: {
+    width: 46,
+    height: 46,
+    borderRadius: RADII.pill,
+    overflow: 'hidden',
+  },
+  text: {flex: 1, gap: 2},
+  status: {fontVariant: ['tabular-nums']},
+}));

@@ -1,0 +1,152 @@
+import X from 'lucide-react-native/icons/x';
+import {useContext, useEffect, useRef, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import RawBottomSheet from 'react-native-raw-bottom-sheet';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useAppSelector} from '../../hooks/useStore';
+import {selectIsRinging} from '../../redux/selectors/alarmSelectors';
+import {GAP, GUTTER, RADII} from '../../theme/metrics';
+import {createThemedStyles, useTheme} from '../../theme/ThemeContext';
+import {GradientBackground} from '../layout/GradientBackground';
+import {AppText} from '../ui/AppText';
+import {FadeIn} from '../ui/FadeIn';
+import {IconButton} from '../ui/IconButton';
+import {ToastHost} from '../ui/ToastHost';
+import {SetOpenSheetCountContext} from './SheetHost';
+
+interface BottomSheetProps {
+  title: string;
+  onClose(): void;
+  children: ReactNode;
+  /** Goes beside the title, before the Close button. */
+  headerAccessory?: ReactNode;
+  /** Set while the sheet holds typed text, which a stray tap outside it must not discard. */
+  isDismissLocked?: boolean;
+}
+
+const HANDLE_HEIGHT = 24;
+
+/**
+ * A sheet that is open for as long as it is mounted, and closes when an alarm
+ * rings. iOS shows one modal at a time, so a multi-step sheet swaps its children.
+ */
+export function BottomSheet({
+  title,
+  onClose,
+  children,
+  headerAccessory,
+  isDismissLocked,
+}: BottomSheetProps) {
+  const {t} = useTranslation();
+  const theme = useTheme();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isRinging = useAppSelector(selectIsRinging);
+  const setOpenSheetCount = useContext(SetOpenSheetCountContext);
+
+  // The library's drag handler keeps the props of its first render.
+  const onCloseRef = useRef(onClose);
+  useEffect(() => {
+    onCloseRef.current = onClose;
+  });
+
+  useEffect(() => {
+    if (isRinging) {
+      onCloseRef.current();
+    }
+  }, [isRinging]);
+
+  useEffect(() => {
+    setOpenSheetCount?.(count => count + 1);
+    return () => setOpenSheetCount?.(count => count - 1);
+  }, [setOpenSheetCount]);
+
+  return (
+    <RawBottomSheet
+      draggable
+      closeOnPressMask={!isDismissLocked}
+      closeDuration={0}
+      onClose={() => onCloseRef.current()}
+      customModalProps={{
+        visible: true,
+        'aria-label': title,
+        animationType: 'fade',
+        statusBarTranslucent: true,
+        navigationBarTranslucent: true,
+        supportedOrientations: ['portrait', 'landscape'],
+        onRequestClose: onClose,
+      }}
+      customStyles={{
+        wrapper: [styles.scrim, {paddingTop: insets.top + GAP}],
+        container: styles.container,
+        draggableIcon: styles.dragArea,
+      }}>
+      <FadeIn offsetY={80} style={styles.sheet} onAccessibilityEscape={onClose}>
+        <GradientBackground colors={theme.sheetGradient} />
+        <View style={styles.handle} />
+        <View style={styles.header}>
+          <AppText
+            role="heading"
+            variant="header"
+            numberOfLines={3}
+            style={styles.title}>
+            {title}
+          </AppText>
+          {headerAccessory}
+          <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+        </View>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            styles.content,
+            {paddingBottom: insets.bottom + GUTTER},
+          ]}>
+          {children}
+        </ScrollView>
+        <ToastHost />
+      </FadeIn>
+    </RawBottomSheet>
+  );
+}
+
+const useStyles = createThemedStyles(theme => ({
+  scrim: {backgroundColor: 'rgba(3, 8, 20, 0.6)'},
+  // The library animates a fixed height on the JS thread; this sheet fits its content instead.
+  container: {
+    height: 'auto',
+    flexShrink: 1,
+    maxWidth: 560,
+    alignSelf: 'center',
+    backgroundColor: 'transparent',
+  },
+  dragArea: {height: HANDLE_HEIGHT, margin: 0, opacity: 0},
+  sheet: {
+    // Slides under the library's drag area, so that the gradient fills it.
+    marginTop: -HANDLE_HEIGHT,
+    zIndex: -1,
+    flexShrink: 1,
+    overflow: 'hidden',
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: theme.cardBorder,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginVertical: (HANDLE_HEIGHT - 4) / 2,
+    borderRadius: RADII.pill,
+    backgroundColor: theme.outline,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP,
+    paddingHorizontal: GUTTER,
+    paddingBottom: GAP,
+  },
+  title: {flex: 1},
+  content: {gap: 16, paddingHorizontal: GUTTER},
+}));

@@ -1,0 +1,7 @@
+import {useTranslation} from 'react-i18next';
+import {Screen} from '../../components/layout/Screen';
+
+export function SavedPostcardScreen() {
+  const {t} = useTranslation();
+  return <Screen title={t('postcard.title')}>{null}</Screen>;
+}
