@@ -2,6 +2,7 @@ import {existsSync} from 'node:fs';
 import {ALARM_SOUND_IDS} from '../../src/domain/alarm';
 import {TIME_CHANGE_TASK} from '../../src/services/native/alarmDevice';
 import {
+  getAlarmChannelId,
   getChannelId,
   NOTIFICATION_ICON,
 } from '../../src/services/native/notifications/androidResources';
@@ -105,9 +106,7 @@ describe('manifest', () => {
 
 describe('names shared with JS', () => {
   it.each([
-    ...ALARM_SOUND_IDS.map(soundId =>
-      getChannelId({...PAYLOADS.alarm, soundId}),
-    ),
+    ...ALARM_SOUND_IDS.map(getAlarmChannelId),
     ...[
       PAYLOADS.ringing,
       PAYLOADS.missed,

@@ -2,14 +2,11 @@ import {union} from 'lodash-es';
 import {Platform} from 'react-native';
 import notifee, {
   AlarmType,
-  AndroidNotificationSetting,
-  AuthorizationStatus,
   TriggerType,
   type Event,
 } from 'react-native-notify-kit';
 import {SECOND_MS} from '../../../domain/time';
 import type {NotificationEvent, Notifier} from '../../notifier';
-import type {PermissionStatus} from '../../permissions';
 import {createPendingHandler} from '../createPendingHandler';
 import {iosModule} from '../specs/NativeMoonlullIOS';
 import {
@@ -18,20 +15,7 @@ import {
   hasAlarmActions,
 } from './notificationContent';
 import {parseNotificationEvent} from './notificationEvents';
-
-const AUTHORIZATION_STATUSES: Record<AuthorizationStatus, PermissionStatus> = {
-  [AuthorizationStatus.NOT_DETERMINED]: 'undetermined',
-  [AuthorizationStatus.DENIED]: 'denied',
-  [AuthorizationStatus.AUTHORIZED]: 'granted',
-  // Provisional notifications are delivered without sound.
-  [AuthorizationStatus.PROVISIONAL]: 'undetermined',
-};
-
-function convertSetting(
-  setting?: AndroidNotificationSetting,
-): PermissionStatus {
-  return setting === AndroidNotificationSetting.DISABLED ? 'denied' : 'granted';
-}
+import {getPermissionStatus} from './notificationPermissions';
 
 /**
  * iOS truncates the time to seconds, and never delivers a notification whose
@@ -87,15 +71,7 @@ export function createNotifier(): Notifier {
         delivered.flatMap(({id}) => id ?? []),
       );
     },
-    async getPermissionStatus() {
-      const {authorizationStatus, android} =
-        await notifee.getNotificationSettings();
-      return {
-        notifications: AUTHORIZATION_STATUSES[authorizationStatus],
-        exactAlarms: convertSetting(android.alarm),
-        fullScreenAlerts: convertSetting(android.fullScreenIntent),
-      };
-    },
+    getPermissionStatus,
     onEvent: setHandler,
   };
 }
