@@ -16,7 +16,13 @@ export async function launchStore(services) {
     setJsTimersFrozen(!isInForeground),
   );
   await runAndSettle();
-  return {store, services};
+  /** Dispatches each action in turn, and lets its side effects settle. */
+  const dispatch = async (...actions) => {
+    for (const action of actions) {
+      await runAndSettle(() => store.dispatch(action));
+    }
+  };
+  return {store, services, dispatch};
 }
 
 /**

@@ -3,10 +3,10 @@ import {App} from '../src/App';
 import {createTestStore, restartStore} from './createTestStore';
 import {runAndSettle} from './testClock';
 
-export async function mountApp({store, services}) {
-  render(<App services={services} store={store} />);
+export async function mountApp(app) {
+  render(<App services={app.services} store={app.store} />);
   await runAndSettle();
-  return {store, services};
+  return app;
 }
 
 /** The whole app on Home, with the real store. Takes the options of `createTestStore`. */

@@ -62,7 +62,10 @@ export function installTestClock(startTime = DEFAULT_START_TIME) {
 }
 
 export function discardTimers() {
+  // Clearing also rewinds the fake clock to its start.
+  const now = Date.now();
   jest.clearAllTimers();
+  jest.setSystemTime(now);
   appTimers.clear();
   overdueCallbacks.clear();
   areJsTimersFrozen = false;
@@ -87,7 +90,7 @@ export function runAndSettle(action = () => {}) {
   });
 }
 
-/** Advances timer by timer, and lets promises and rendering settle after each. */
+/** Advances timer by timer, and lets promises and rendering settle after each. A timer's limit is 24 days. */
 export async function advanceTime(durationMs) {
   await runAndSettle();
   let hasElapsed = false;

@@ -15,6 +15,12 @@ export interface AlarmRamp {
   rampMs: number;
 }
 
+export function getAlarmGain(soundId: AlarmSoundId, volume: number): number {
+  const makeUpGain =
+    10 ** ((ALARM_PEAK_DBFS - getSound(soundId).peakDbfs) / 20);
+  return (volume / 100) * makeUpGain;
+}
+
 /** Plays straight to the destination, so master volume and the sleep timer have no effect. */
 export function startAlarmVoice(
   output: AudioOutput,
@@ -22,9 +28,7 @@ export function startAlarmVoice(
   {soundId, maxVolume, startDelayMs, rampMs}: AlarmRamp,
   onError: (error: unknown) => void,
 ): Voice {
-  const makeUpGain =
-    10 ** ((ALARM_PEAK_DBFS - getSound(soundId).peakDbfs) / 20);
-  const getGain = (volume: number) => (volume / 100) * makeUpGain;
+  const getGain = (volume: number) => getAlarmGain(soundId, volume);
   const startSec = Math.max(0, startDelayMs) / SECOND_MS;
   return startVoice({
     output,

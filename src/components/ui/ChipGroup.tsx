@@ -18,8 +18,8 @@ export function ChipGroup<Value>({
   onChange,
   columnCount = options.length,
 }: ChipGroupProps<Value>) {
-  // Just over the share of one more column, so that each row fills with `columnCount`.
-  const minWidth = `${100 / (columnCount + 1)}%` as const;
+  // A column's share of the row, less its gap.
+  const minWidth = `${100 / columnCount - 3}%` as const;
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map(option => (

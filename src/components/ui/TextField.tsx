@@ -47,6 +47,16 @@ export function TextField({
           </AppText>
         )}
       </View>
+      {/* Above the input, where the keyboard cannot cover it. */}
+      {error ? (
+        <AppText
+          role="alert"
+          aria-live="polite"
+          variant="chip"
+          color={theme.destructive}>
+          {error}
+        </AppText>
+      ) : null}
       <TextInput
         aria-label={label}
         value={value}
@@ -64,15 +74,6 @@ export function TextField({
         ]}
         {...inputProps}
       />
-      {error ? (
-        <AppText
-          role="alert"
-          aria-live="polite"
-          variant="chip"
-          color={theme.destructive}>
-          {error}
-        </AppText>
-      ) : null}
     </View>
   );
 }
