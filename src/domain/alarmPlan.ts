@@ -1,4 +1,4 @@
-import {groupBy, uniqBy} from 'lodash-es';
+import {groupBy, uniq} from 'lodash-es';
 import {RING_TIMEOUT_MS, type Alarm, type Ringing} from './alarm';
 import {
   getMinuteIndex,
@@ -29,10 +29,11 @@ const SERIES_INTERVAL_MS = 30 * SECOND_MS;
 /** The delay of a notification that is needed at once; only future times are scheduled. */
 const IMMEDIATE_DELAY_MS = 2 * SECOND_MS;
 
-export type AlarmPlanEntry = Occurrence & {at: number} & (
-    | {kind: 'alarm'; clip: AlarmClip; alarmIds: string[]}
-    | {kind: 'ringing'; alarmIds: string[]}
-    | {kind: 'missed'}
+/** The occurrences of one minute, which share one notification. */
+type Group = Occurrence & {alarmIds: string[]};
+
+export type AlarmPlanEntry = Group & {at: number} & (
+    {kind: 'alarm'; clip: AlarmClip} | {kind: 'ringing'} | {kind: 'missed'}
   );
 
 interface PlanInput {
@@ -41,9 +42,6 @@ interface PlanInput {
   now: number;
   canLoopSound: boolean;
 }
-
-/** The occurrences of one minute, which share one notification. */
-type Group = Occurrence & {alarmIds: string[]};
 
 function createGroup(occurrences: Occurrence[]): Group {
   return {...occurrences[0], alarmIds: occurrences.map(({alarm}) => alarm.id)};
@@ -62,8 +60,12 @@ function createSeries(
   }));
 }
 
-function createMissedEntry({alarm, dueAt}: Occurrence): AlarmPlanEntry {
-  return {kind: 'missed', alarm, dueAt, at: dueAt + RING_TIMEOUT_MS};
+function createMissedEntry(occurrence: Occurrence): AlarmPlanEntry {
+  return {
+    ...createGroup([occurrence]),
+    kind: 'missed',
+    at: occurrence.dueAt + RING_TIMEOUT_MS,
+  };
 }
 
 /** Groups the occurrences that the app is not ringing itself by minute, soonest first. */
@@ -101,6 +103,19 @@ function planRinging(
   ];
 }
 
+/** Identifies an entry across plans, so that planning again replaces it. */
+export function getEntryKey({kind, at}: AlarmPlanEntry): string {
+  return `${kind}-${at}`;
+}
+
+/** Keeps the first entry of each key, which then answers for the alarms of all of them. */
+function mergeEntries(entries: AlarmPlanEntry[]): AlarmPlanEntry[] {
+  return Object.values(groupBy(entries, getEntryKey)).map(duplicates => ({
+    ...duplicates[0],
+    alarmIds: uniq(duplicates.flatMap(entry => entry.alarmIds)),
+  }));
+}
+
 /**
  * Plans the alarm notifications that the OS should hold. An entry whose time
  * has passed stands for a delivered notification that should stay visible.
@@ -113,7 +128,6 @@ export function planAlarmNotifications({
 }: PlanInput): AlarmPlanEntry[] {
   const claimed = ringing ? listDueOccurrences(alarms, now) : [];
   const groups = listUnclaimedGroups(alarms, claimed);
-  const [nextOccurrence] = listNextOccurrences(alarms);
 
   const ringingEntries =
     ringing && claimed.length > 0
@@ -126,33 +140,30 @@ export function planAlarmNotifications({
   const singleEntries = groups.flatMap(group =>
     createSeries(group, group.dueAt, ['rising']),
   );
-  // A snoozed or ringing alarm needs both its snooze and its next regular occurrence.
+  // A snoozed alarm needs both its snooze and its next regular occurrence.
   const firstEntries = alarms.flatMap(alarm =>
     singleEntries
-      .filter(
-        entry => entry.kind === 'alarm' && entry.alarmIds.includes(alarm.id),
-      )
+      .filter(entry => entry.alarmIds.includes(alarm.id))
       .slice(0, alarm.snoozedUntil === null ? 1 : 2),
   );
-  const missedEntries = alarms.flatMap(alarm =>
+  const nextMissedEntries = listNextOccurrences(alarms)
+    .slice(0, 1)
+    .map(createMissedEntry);
+  const pastMissedEntries = alarms.flatMap(alarm =>
     alarm.missedAt === null
       ? []
       : [createMissedEntry({alarm, dueAt: alarm.missedAt})],
   );
 
-  const entriesByPriority = [
+  const entriesByPriority = mergeEntries([
     ...ringingEntries,
     ...seriesEntries,
     ...firstEntries,
-    ...(nextOccurrence ? [createMissedEntry(nextOccurrence)] : []),
+    ...nextMissedEntries,
     ...singleEntries,
-  ];
-  return uniqBy([...entriesByPriority, ...missedEntries], getEntryKey).filter(
-    (entry, index) => index < ALARM_NOTIFICATION_LIMIT || entry.at <= now,
-  );
-}
-
-/** Identifies an entry across plans, so that planning again replaces it. */
-export function getEntryKey({kind, at}: AlarmPlanEntry): string {
-  return `${kind}-${at}`;
+  ]);
+  return mergeEntries([
+    ...entriesByPriority.slice(0, ALARM_NOTIFICATION_LIMIT),
+    ...pastMissedEntries,
+  ]);
 }

@@ -1,6 +1,6 @@
-import {startAlarmVoice} from '../../audio/alarmVoice';
+import {getAlarmGain, startAlarmVoice} from '../../audio/alarmVoice';
 import type {SoundCache} from '../../audio/soundCache';
-import type {Voice} from '../../audio/voice';
+import {DECLICK_SEC, type Voice} from '../../audio/voice';
 import {getSound} from '../../domain/catalogue';
 import {MINUTE_MS, SECOND_MS} from '../../domain/time';
 import {t} from '../../i18n/i18n';
@@ -66,10 +66,15 @@ export function startAlarmSoundListener(
 
   watchState(
     state => state.alarms.preview,
-    preview => {
+    (preview, previousPreview) => {
+      previewTimer.setDeadline(preview && Date.now() + PREVIEW_DURATION_MS);
+      if (preview && preview.soundId === previousPreview?.soundId) {
+        const gain = getAlarmGain(preview.soundId, preview.maxVolume);
+        previewVoice?.scheduleRamps([{delaySec: DECLICK_SEC, gain}]);
+        return;
+      }
       previewVoice?.stop();
       previewVoice = null;
-      previewTimer.setDeadline(preview && Date.now() + PREVIEW_DURATION_MS);
       if (preview) {
         const ramp = {...preview, startDelayMs: 0, rampMs: PREVIEW_RAMP_MS};
         previewVoice = startAlarmVoice(audioOutput, soundCache, ramp, () => {

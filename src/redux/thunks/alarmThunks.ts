@@ -1,11 +1,16 @@
 import {nanoid} from '@reduxjs/toolkit';
 import {union} from 'lodash-es';
-import {MAX_ALARMS, type AlarmSettings} from '../../domain/alarm';
+import {MAX_ALARMS, type Alarm, type AlarmSettings} from '../../domain/alarm';
 import {getNextAlarmTime, listDueOccurrences} from '../../domain/alarmSchedule';
 import {normalizeText} from '../../domain/text';
 import {formatDuration} from '../../i18n/formatters';
 import {t} from '../../i18n/i18n';
-import {dismissAlarms, snoozeAlarms, upsertAlarm} from '../slices/alarmsSlice';
+import {
+  dismissAlarms,
+  setAlarmEnabled,
+  snoozeAlarms,
+  upsertAlarm,
+} from '../slices/alarmsSlice';
 import {showToast} from '../slices/toastSlice';
 import type {AppThunk} from '../types';
 import {requestPermission} from './permissionThunks';
@@ -20,10 +25,31 @@ export const checkAlarmCapacity =
     return hasCapacity;
   };
 
+/** Tells the user when the alarm will ring, and asks for the permission that it needs. */
+const confirmAlarm =
+  (settings: AlarmSettings): AppThunk =>
+  dispatch => {
+    const delayMs =
+      getNextAlarmTime(settings, new Date()).getTime() - Date.now();
+    dispatch(
+      showToast(t('alarm.ringsIn', {duration: formatDuration(delayMs)})),
+    );
+    dispatch(requestPermission('notifications'));
+  };
+
+export const toggleAlarm =
+  (alarm: Alarm, enabled: boolean): AppThunk =>
+  dispatch => {
+    dispatch(setAlarmEnabled({id: alarm.id, enabled}));
+    if (enabled) {
+      dispatch(confirmAlarm(alarm));
+    }
+  };
+
 /** Updates the alarm `alarmId`, or creates one if it is undefined. */
 export const saveAlarm =
-  (settings: AlarmSettings, alarmId?: string): AppThunk<Promise<void>> =>
-  async dispatch => {
+  (settings: AlarmSettings, alarmId?: string): AppThunk =>
+  dispatch => {
     if (alarmId === undefined && !dispatch(checkAlarmCapacity())) {
       return;
     }
@@ -34,12 +60,7 @@ export const saveAlarm =
         label: normalizeText(settings.label),
       }),
     );
-    const delayMs =
-      getNextAlarmTime(settings, new Date()).getTime() - Date.now();
-    dispatch(
-      showToast(t('alarm.ringsIn', {duration: formatDuration(delayMs)})),
-    );
-    await dispatch(requestPermission('notifications'));
+    dispatch(confirmAlarm(settings));
   };
 
 /**

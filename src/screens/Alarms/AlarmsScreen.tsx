@@ -1,7 +1,80 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {Screen} from '../../components/layout/Screen';
+import {AppText} from '../../components/ui/AppText';
+import {Button} from '../../components/ui/Button';
+import {EmptyState} from '../../components/ui/EmptyState';
+import type {Alarm} from '../../domain/alarm';
+import {listNextOccurrences} from '../../domain/alarmSchedule';
+import {MINUTE_MS} from '../../domain/time';
+import {useNow} from '../../hooks/useNow';
+import {useServices} from '../../hooks/useServices';
+import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {formatDuration} from '../../i18n/formatters';
+import type {ScreenProps} from '../../navigation/routes';
+import {selectAlarmsByTime} from '../../redux/selectors/alarmSelectors';
+import {checkAlarmCapacity} from '../../redux/thunks/alarmThunks';
+import {AlarmCard} from './AlarmCard';
+import {AlarmWarnings} from './AlarmWarnings';
+import {styles} from './styles';
 
-export function AlarmsScreen() {
+function NextAlarmSummary({alarms}: {alarms: Alarm[]}) {
   const {t} = useTranslation();
-  return <Screen title={t('alarm.title')}>{null}</Screen>;
+  const dueAt = listNextOccurrences(alarms).at(0)?.dueAt;
+  const now = useNow(MINUTE_MS, dueAt ?? null);
+  return (
+    <View accessible style={styles.summary}>
+      <AppText isSecondary>
+        {dueAt === undefined ? t('alarm.next') : t('alarm.nextIn')}
+      </AppText>
+      <AppText variant="title">
+        {dueAt === undefined ? t('alarm.allOff') : formatDuration(dueAt - now)}
+      </AppText>
+    </View>
+  );
+}
+
+export function AlarmsScreen({navigation}: ScreenProps<'Alarms'>) {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  // The system whose notification sounds cannot loop, iOS, also has no alarm channel.
+  const isMutedBySilentMode = !useServices().notifier.canLoopSound;
+  const alarms = useAppSelector(selectAlarmsByTime);
+
+  function addAlarm() {
+    if (dispatch(checkAlarmCapacity())) {
+      navigation.navigate('AlarmEditor', {});
+    }
+  }
+
+  return (
+    <Screen
+      title={t('alarm.title')}
+      hasStars={alarms.length === 0}
+      footer={<Button label={t('alarm.add')} icon={Plus} onPress={addAlarm} />}>
+      {alarms.length === 0 ? (
+        <EmptyState
+          icon={AlarmClock}
+          tint="amber"
+          title={t('alarm.emptyTitle')}
+          message={t('alarm.emptyMessage')}
+        />
+      ) : (
+        <>
+          <NextAlarmSummary alarms={alarms} />
+          <AlarmWarnings />
+          {alarms.map(alarm => (
+            <AlarmCard key={alarm.id} alarm={alarm} />
+          ))}
+        </>
+      )}
+      {isMutedBySilentMode && (
+        <AppText variant="caption" isSecondary isCentered style={styles.hint}>
+          {t('alarm.silentModeHint')}
+        </AppText>
+      )}
+    </Screen>
+  );
 }
