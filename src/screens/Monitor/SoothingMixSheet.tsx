@@ -1,0 +1,64 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {MixBadges} from '../../components/features/MixBadges';
+import {SoundBadge} from '../../components/features/SoundBadge';
+import {BottomSheet} from '../../components/sheets/BottomSheet';
+import {AppText} from '../../components/ui/AppText';
+import {Chip} from '../../components/ui/Chip';
+import {ChoiceRow} from '../../components/ui/ListRow';
+import {findMixByName} from '../../domain/mix';
+import {STARTER_SOOTHING_ITEMS} from '../../domain/monitor';
+import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {updateMonitorSettings} from '../../redux/slices/monitorSlice';
+import {createStarterMix} from '../../redux/thunks/monitorThunks';
+import {styles} from './styles';
+
+/** Saves and chooses a ready-made mix with one tap. */
+export function StarterMixOffer({onCreate}: {onCreate?(): void}) {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  return (
+    <View style={styles.starterMix}>
+      <AppText>{t('monitor.starterMixMessage')}</AppText>
+      <View style={styles.starterMixRow}>
+        <MixBadges items={STARTER_SOOTHING_ITEMS} />
+        <Chip
+          isSelected
+          label={t('monitor.createStarterMix')}
+          onPress={() => {
+            dispatch(createStarterMix());
+            onCreate?.();
+          }}
+        />
+      </View>
+    </View>
+  );
+}
+
+export function SoothingMixSheet({onClose}: {onClose(): void}) {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const mixes = useAppSelector(state => state.mixes.records);
+  const soothingMixId = useAppSelector(state => state.monitor.soothingMixId);
+  return (
+    <BottomSheet title={t('monitor.soothingMix')} onClose={onClose}>
+      <View>
+        {mixes.map(({id, name, items}) => (
+          <ChoiceRow
+            key={id}
+            label={name}
+            leading={<SoundBadge soundId={items[0].soundId} size={40} />}
+            isSelected={id === soothingMixId}
+            onPress={() => {
+              dispatch(updateMonitorSettings({soothingMixId: id}));
+              onClose();
+            }}
+          />
+        ))}
+      </View>
+      {!findMixByName(mixes, t('monitor.starterMixName')) && (
+        <StarterMixOffer onCreate={onClose} />
+      )}
+    </BottomSheet>
+  );
+}
