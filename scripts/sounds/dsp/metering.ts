@@ -14,6 +14,7 @@ const RELATIVE_GATE_RATIO = 0.1;
 
 const OVERSAMPLING_FACTOR = 4;
 const SINC_RADIUS = 16;
+const PEAK_SEARCH_RATIO = 0.7;
 const SEAM_RADIUS = 16;
 /** The phone's MP3 decoder leaves this many samples of delay untrimmed. */
 const DECODER_DELAY_SAMPLES = 1105;
@@ -44,7 +45,8 @@ export function measureLoudnessLufs(channels: Channels): number {
     for (let hop = 0; hop < hopCount; hop++) {
       let energy = 0;
       for (let offset = 0; offset < HOP_LENGTH; offset++) {
-        energy += weighted[hop * HOP_LENGTH + offset] ** 2;
+        const sample = weighted[hop * HOP_LENGTH + offset];
+        energy += sample * sample;
       }
       hopPowers[hop] += (2 * energy) / (channels.length * HOP_LENGTH);
     }
@@ -86,7 +88,8 @@ export function measureTruePeakDbfs(channels: Channels): number {
   let peak = 0;
   for (const signal of channels) {
     for (let index = 0; index < signal.length - 1; index++) {
-      if (signal[index] ** 2 > (0.7 * peak) ** 2) {
+      const threshold = PEAK_SEARCH_RATIO * peak;
+      if (signal[index] > threshold || signal[index] < -threshold) {
         peak = Math.max(
           peak,
           interpolatePeak(signal, index),

@@ -106,3 +106,10 @@ export function mixToMono(channels: Channels): Signal {
   channels.forEach(signal => addWrapped(mono, signal, 0, 1 / channels.length));
   return mono;
 }
+
+/** Gives every channel the same RMS level, which centres a lopsided image. */
+export function balanceChannels(channels: Channels): Channels {
+  return channels.flatMap(signal =>
+    applyGain([signal], 1 / measureRms([signal])),
+  );
+}

@@ -3,9 +3,11 @@ import {TIME_CONSTANT_COUNT} from './grains';
 import {createSilence, type Loop} from './loop';
 import {
   addWrapped,
+  applyEnvelope,
   sampleCurve,
   toSampleCount,
   wrapIndex,
+  type Channels,
   type Curve,
 } from './signal';
 
@@ -15,6 +17,11 @@ export interface Swell {
   attackSeconds: number;
   decaySeconds: number;
   gain: number;
+}
+
+export interface PannedSwell extends Swell {
+  /** From -1 (left) to 1 (right). */
+  pan: number;
 }
 
 /** The periodic sum of `swells` on top of the constant `floor`. */
@@ -36,4 +43,20 @@ export function createSwellEnvelope(
   }
   return seconds =>
     floor + envelope[wrapIndex(toSampleCount(seconds), envelope.length)];
+}
+
+/** Shapes stereo `channels` with swells that each come from their own direction. */
+export function applyStereoSwells(
+  loop: Loop,
+  channels: Channels,
+  swells: PannedSwell[],
+): Channels {
+  return channels.flatMap((signal, channel) => {
+    const side = 2 * channel - 1;
+    const panned = swells.map(swell => ({
+      ...swell,
+      gain: swell.gain * Math.sqrt(1 + side * swell.pan),
+    }));
+    return applyEnvelope([signal], createSwellEnvelope(loop, panned));
+  });
 }

@@ -2,6 +2,7 @@ import type {Loop} from '../dsp/loop';
 import {
   createMonoNoise,
   createStereoNoise,
+  createTurbulentNoise,
   createWhiteNoise,
 } from '../dsp/noise';
 import {mixLayers, type Channels} from '../dsp/signal';
@@ -24,7 +25,7 @@ export function renderColouredNoise(
     13000: endDb - 6,
     18000: endDb - 30,
   };
-  // One mid signal in both channels keeps the image stable and the slope exact.
+  // Unlike createStereoNoise, this mix is flat, so the slope stays exact.
   const mid = [createWhiteNoise(loop)];
   const white = mixLayers([
     {channels: mid, levelDb: -3},
@@ -54,5 +55,29 @@ export function renderTinnitusMask(loop: Loop, centreHz: number): Channels {
   return mixLayers([
     {channels: band, levelDb: 0},
     {channels: bed, levelDb: -8},
+  ]);
+}
+
+/**
+ * Covers both parts of a firework: restless bass in which a distant boom does
+ * not stand out, and a steady wash for the crackle. It has no bangs of its own.
+ */
+export function renderFireworksMasking(loop: Loop): Channels {
+  const bass = createTurbulentNoise(
+    loop,
+    {20: -14, 55: 0, 180: -1, 500: -14, 2000: -44, 8000: -76},
+    {rateHz: 1.5, depthDb: 3},
+  );
+  const wash = createStereoNoise(loop, {
+    60: -12,
+    300: 0,
+    800: -1,
+    2000: -8,
+    5000: -19,
+    16000: -50,
+  });
+  return mixLayers([
+    {channels: bass, levelDb: 0},
+    {channels: wash, levelDb: -2},
   ]);
 }

@@ -1,28 +1,15 @@
-import {existsSync, readFileSync, writeFileSync} from 'node:fs';
+import {readFileSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {format, resolveConfig} from 'prettier';
+import type {Sound} from '../../../src/domain/catalogue';
 import {SOUND_DEFINITIONS} from '../definitions';
-
-export interface SoundRecord {
-  id: string;
-  categoryId: string;
-  name: string;
-  assetFile: string;
-  durationMs: number;
-  loopStartMs: number;
-  loopEndMs: number;
-  /** True peak of the decoded file. */
-  peakDbfs: number;
-}
 
 export const SOUNDS_DIRECTORY = 'src/assets/sounds';
 const CATALOGUE_PATH = join(SOUNDS_DIRECTORY, 'catalogue.json');
 const ASSET_MODULE_PATH = join(SOUNDS_DIRECTORY, 'soundAssets.ts');
 
-function readCatalogue(): SoundRecord[] {
-  return existsSync(CATALOGUE_PATH)
-    ? JSON.parse(readFileSync(CATALOGUE_PATH, 'utf8'))
-    : [];
+function readCatalogue(): Sound[] {
+  return JSON.parse(readFileSync(CATALOGUE_PATH, 'utf8'));
 }
 
 async function writeFormatted(filepath: string, source: string): Promise<void> {
@@ -30,7 +17,7 @@ async function writeFormatted(filepath: string, source: string): Promise<void> {
   writeFileSync(filepath, await format(source, {...options, filepath}));
 }
 
-function createAssetModule(records: SoundRecord[]): string {
+function createAssetModule(records: Sound[]): string {
   const entries = records.map(
     ({id, assetFile}) => `${id}: require('./${assetFile}'),`,
   );
@@ -43,7 +30,7 @@ function createAssetModule(records: SoundRecord[]): string {
 }
 
 /** Inserts or replaces `record`, keeping the others in definition order. */
-export async function updateCatalogue(record: SoundRecord): Promise<void> {
+export async function updateCatalogue(record: Sound): Promise<void> {
   const recordsById = new Map(
     [...readCatalogue(), record].map(entry => [entry.id, entry]),
   );

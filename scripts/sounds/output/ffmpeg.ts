@@ -1,6 +1,8 @@
 import {execFileSync} from 'node:child_process';
 import {SAMPLE_RATE_HZ, type Channels} from '../dsp/signal';
 
+/** Constant bit rate would quantise the two loop points differently. */
+export const VBR_MP3 = ['-c:a', 'libmp3lame', '-q:a', '4'];
 const RAW_FORMAT = ['-f', 'f32le', '-ar', String(SAMPLE_RATE_HZ)];
 /** Omits version strings, so that equal samples give equal bytes. */
 const BIT_EXACT = ['-fflags', '+bitexact', '-flags:a', '+bitexact'];
