@@ -22,8 +22,8 @@ export const monitor = {
     listening: 'Nothing is recorded. Sound never leaves this phone.',
     noMix: 'It plays as soon as your baby cries.',
     interrupted:
-      'A call or another app is using sound. Listening resumes after a call.',
-    lost: 'No sound is arriving. Moonlull keeps trying; another app may be using it.',
+      'A call or another app has the sound.\nAfter a call, listening resumes by itself.',
+    lost: 'Another app may be using it.\nMoonlull keeps trying.',
   },
   stillListening: 'Still listening.',
   soothingLeft: '{{countdown}} left. Still listening.',
