@@ -1,7 +1,12 @@
 import {readdirSync} from 'node:fs';
 import {join} from 'node:path';
 import type {Page} from 'playwright-core';
-import type {OpenOptions, PHONE_SIZES, Preview} from './preview';
+import {
+  setPhoneSize,
+  type OpenOptions,
+  type PHONE_SIZES,
+  type Preview,
+} from './preview';
 
 /** One state of one screen. Each is photographed by `npm run screenshots` and checked by axe. */
 export interface Scenario {
@@ -50,6 +55,14 @@ export function pressControl(
   role: 'button' | 'radio' | 'switch' | 'checkbox' = 'button',
 ) {
   return page.getByRole(role, {name, exact: true}).last().click();
+}
+
+/** Scrolls at the smallest size, so that the end stays in view at the larger ones. */
+export async function scrollToEnd(page: Page) {
+  await setPhoneSize(page, 'small');
+  await page.mouse.move(160, 300);
+  await page.mouse.wheel(0, 10_000);
+  await page.waitForTimeout(500);
 }
 
 export function loadSampleData(page: Page) {

@@ -1,5 +1,10 @@
 import type {Page} from 'playwright-core';
-import {loadSampleData, pressControl, type Scenario} from '../scenario';
+import {
+  loadSampleData,
+  pressControl,
+  scrollToEnd,
+  type Scenario,
+} from '../scenario';
 
 async function openMonitor(page: Page) {
   await pressControl(page, 'Baby Monitor');
@@ -50,9 +55,8 @@ export const scenarios: Scenario[] = [
     name: 'monitor-log',
     async setUp(page) {
       await openWithSampleData(page);
-      await page
-        .getByRole('button', {name: 'Clear activity'})
-        .scrollIntoViewIfNeeded();
+      await page.getByText('Yesterday').waitFor();
+      await scrollToEnd(page);
     },
   },
   {

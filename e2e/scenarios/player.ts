@@ -1,5 +1,10 @@
 import type {Page} from 'playwright-core';
-import {loadSampleData, pressControl, type Scenario} from '../scenario';
+import {
+  loadSampleData,
+  pressControl,
+  scrollToEnd,
+  type Scenario,
+} from '../scenario';
 
 const LONGEST_NAME = 'Wwwwonderful winter weekend 🌧️!';
 
@@ -38,9 +43,7 @@ export const scenarios: Scenario[] = [
     name: 'home-tools',
     async setUp(page) {
       await playSampleMix(page);
-      await page
-        .getByRole('button', {name: /^Alarm/})
-        .evaluate(tile => tile.scrollIntoView());
+      await scrollToEnd(page);
     },
   },
   {
