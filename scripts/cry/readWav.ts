@@ -1,6 +1,7 @@
 import {readFileSync} from 'node:fs';
 import {WaveFile} from 'wavefile';
 import {DETECTOR_SAMPLE_RATE} from '../../src/domain/cry/cryDetector';
+import {resample} from './resample';
 
 /** wavefile types its `fmt` chunk as `object`. */
 type FormatChunk = {
@@ -56,37 +57,26 @@ function decodeFloatSamples(
   wav: WaveFile,
   bitsPerSample: number,
 ): Float64Array {
-  const bytes = Buffer.from((wav.data as {samples: Uint8Array}).samples);
+  const {samples: bytes} = wav.data as {samples: Uint8Array};
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  const isLittleEndian = wav.container !== 'RIFX';
   const byteCount = bitsPerSample / 8;
   return Float64Array.from({length: bytes.length / byteCount}, (_, index) =>
     bitsPerSample === 64
-      ? bytes.readDoubleLE(index * byteCount)
-      : bytes.readFloatLE(index * byteCount),
+      ? view.getFloat64(index * byteCount, isLittleEndian)
+      : view.getFloat32(index * byteCount, isLittleEndian),
   );
 }
 
 function downmixToMono(
   interleaved: Float64Array,
   channelCount: number,
-): Float64Array {
-  const mono = new Float64Array(Math.floor(interleaved.length / channelCount));
+): Float32Array {
+  const mono = new Float32Array(Math.floor(interleaved.length / channelCount));
   for (let index = 0; index < mono.length * channelCount; index++) {
     mono[Math.floor(index / channelCount)] += interleaved[index] / channelCount;
   }
   return mono;
-}
-
-function resampleForDetector(
-  mono: Float64Array,
-  sampleRate: number,
-): Float32Array {
-  if (sampleRate === DETECTOR_SAMPLE_RATE) {
-    return Float32Array.from(mono);
-  }
-  const wav = new WaveFile();
-  wav.fromScratch(1, sampleRate, '64', mono);
-  wav.toSampleRate(DETECTOR_SAMPLE_RATE);
-  return Float32Array.from(wav.getSamples(true));
 }
 
 /** Reads a WAV file as mono at DETECTOR_SAMPLE_RATE, or throws with its path. */
@@ -98,7 +88,7 @@ export function readWav(filePath: string): Float32Array {
     if (mono.length === 0) {
       throw new Error('The file contains no samples');
     }
-    return resampleForDetector(mono, sampleRate);
+    return resample(mono, sampleRate, DETECTOR_SAMPLE_RATE);
   } catch (error) {
     const reason = error instanceof Error ? error.message : String(error);
     throw new Error(`Cannot read WAV file ${filePath}: ${reason}`, {

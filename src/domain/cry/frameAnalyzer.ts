@@ -7,7 +7,7 @@ import {DETECTOR_SAMPLE_RATE, FRAME_LENGTH, FRAMES_PER_SEC} from './timing';
 export type Frame = {
   /** Power of the unfiltered samples. */
   meanSquare: number;
-  /** Fundamental frequency, or null when the frame is quiet or aperiodic. */
+  /** Fundamental frequency, or null for background and aperiodic sound. */
   pitchHz: number | null;
   /** Periodicity, from 0 (noise) to 1 (exactly periodic). */
   clarity: number;
@@ -22,8 +22,10 @@ export type FrameAnalyzer = {
   analyzeFrame(samples: Float32Array): Frame;
 };
 
-/** Frames this far below the level threshold skip the costly analysis. */
+/** Frames this far below the level threshold skip filters and pitch. */
 const GATE_MARGIN_DB = 10;
+/** A steady background, such as a night of white noise, skips the pitch. */
+const MAX_BACKGROUND_PROMINENCE_DB = 3;
 const MIN_VOICED_CLARITY = 0.6;
 /** Lower estimates have under two periods in a pitch frame and are spurious. */
 const MIN_MEASURABLE_PITCH_HZ = 125;
@@ -62,6 +64,16 @@ function computeBrightnessHz(samples: Float32Array): number {
   return (PITCH_SAMPLE_RATE / Math.PI) * Math.asin(Math.min(1, gain / 2));
 }
 
+function createBackgroundFrame(meanSquare: number): Frame {
+  return {
+    meanSquare,
+    pitchHz: null,
+    clarity: 0,
+    brightnessHz: 0,
+    prominenceDb: 0,
+  };
+}
+
 export function createFrameAnalyzer(thresholdDbfs: number): FrameAnalyzer {
   const pitchDetector = PitchDetector.forFloat32Array(PITCH_FRAME_LENGTH);
   const filtered = new Float32Array(FRAME_LENGTH);
@@ -85,19 +97,17 @@ export function createFrameAnalyzer(thresholdDbfs: number): FrameAnalyzer {
 
   function analyzeQuietFrame(meanSquare: number): Frame {
     updateNoiseFloor(convertToDbfs(meanSquare));
-    return {
-      meanSquare,
-      pitchHz: null,
-      clarity: 0,
-      brightnessHz: 0,
-      prominenceDb: 0,
-    };
+    return createBackgroundFrame(meanSquare);
   }
 
   function analyzeLoudFrame(samples: Float32Array, meanSquare: number): Frame {
     extractVoiceBand(samples);
     const voiceLevelDbfs = convertToDbfs(computeMeanSquare(voiceBand));
     updateNoiseFloor(voiceLevelDbfs);
+    const prominenceDb = voiceLevelDbfs - noiseFloorDbfs;
+    if (prominenceDb < MAX_BACKGROUND_PROMINENCE_DB) {
+      return createBackgroundFrame(meanSquare);
+    }
     const [pitchHz, clarity] = pitchDetector.findPitch(
       voiceBand,
       PITCH_SAMPLE_RATE,
@@ -109,14 +119,14 @@ export function createFrameAnalyzer(thresholdDbfs: number): FrameAnalyzer {
       pitchHz: isVoiced ? pitchHz : null,
       clarity,
       brightnessHz: computeBrightnessHz(voiceBand),
-      prominenceDb: voiceLevelDbfs - noiseFloorDbfs,
+      prominenceDb,
     };
   }
 
   return {
     analyzeFrame(samples) {
       const meanSquare = computeMeanSquare(samples);
-      // One NaN or infinite sample must not corrupt the noise floor for good.
+      // One NaN or infinite sample would corrupt the noise floor permanently.
       if (!Number.isFinite(meanSquare)) {
         return analyzeQuietFrame(0);
       }

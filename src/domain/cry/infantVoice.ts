@@ -13,17 +13,16 @@ export type FrameRange = {startIndex: number; endIndex: number};
 
 /** Tones, bowls and instruments hold their pitch; a voice cannot. */
 const MIN_MOVEMENT_CENTS = 20;
-/** An infant must breathe; a siren or a motor need not. */
-const MAX_BURST_FRAME_COUNT = convertToFrameCount(3);
 
 const MIN_CLARITY = 0.8;
+/** An infant pauses to breathe; a siren or a motor does not. */
 const MIN_PROMINENCE_DB = 6;
 /** A cry has strong upper harmonics; wind, whistles and hums are near sines. */
 const MIN_BRIGHTNESS_ABOVE_PITCH_HZ = 250;
 
 /** Most cries lie below this pitch and most cats above it. */
 const MAX_TYPICAL_PITCH_HZ = 500;
-const MIN_TYPICAL_CRY_FRAME_COUNT = convertToFrameCount(0.2);
+const MIN_TYPICAL_CRY_FRAME_COUNT = convertToFrameCount(0.15);
 /** A higher cry must last longer than a few meows do. */
 const MIN_HIGH_CRY_FRAME_COUNT = convertToFrameCount(2);
 
@@ -58,7 +57,6 @@ function isCryBurst(burst: Burst): boolean {
     burst.pitchHz >= MIN_CRY_PITCH_HZ &&
     burst.pitchHz <= MAX_CRY_PITCH_HZ &&
     burst.movementCents >= MIN_MOVEMENT_CENTS &&
-    burst.frames.length <= MAX_BURST_FRAME_COUNT &&
     burst.frames.some(isCryFrame)
   );
 }
