@@ -23,7 +23,6 @@ const NATIVE_ONLY_LIBRARIES = [
   'react-native-permissions',
   'react-native-share',
   'react-native-view-shot',
-  'react-native-volume-manager',
 ];
 
 const TOOLING_PATTERN = {

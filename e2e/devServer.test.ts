@@ -13,7 +13,7 @@ before(async () => {
   server = await vite.createServer({
     configFile: 'vite.config.mts',
     logLevel: 'error',
-    server: {port: 0},
+    server: {port: 0, watch: null},
   });
   await server.listen();
   browser = await launchChromium();

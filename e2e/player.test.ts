@@ -84,7 +84,7 @@ test('a one-minute timer fades the sound out and stops it', async context => {
     midFadeLevel > 0.1 * fullLevel && midFadeLevel < 0.8 * fullLevel,
     `${midFadeLevel} of ${fullLevel}`,
   );
-  await page.getByText('Stopped').waitFor();
+  await page.getByText('Stopped').last().waitFor();
 });
 
 test('an alarm sounds, and Stop silences it', async context => {

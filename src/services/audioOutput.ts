@@ -24,6 +24,7 @@ export interface SourceNode extends AudioNode {
   stop(time: number): void;
 }
 
+/** Set the loop properties before `start`. */
 export interface BufferSourceNode extends SourceNode {
   loop: boolean;
   loopStart: number;
@@ -54,5 +55,6 @@ export interface AudioOutput {
   decodeSound(sound: Sound): Promise<DecodedSound>;
   createSilentSource(onEnded: () => void): SourceNode;
   resume(): Promise<void>;
+  /** On the phone this also ends every source; a silent one ends without calling `onEnded`. */
   suspend(): Promise<void>;
 }

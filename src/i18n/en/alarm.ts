@@ -37,7 +37,7 @@ export const alarm = {
   mayNotRing: 'May not ring',
   warnings: {
     notifications:
-      'Notifications are off, so alarms can’t ring while Moonlull is closed.',
+      'Notifications or their sounds are off, so alarms can’t ring while Moonlull is closed.',
     exactAlarms:
       'Alarms may ring late. Allow Moonlull to set alarms and reminders.',
     fullScreenAlerts:

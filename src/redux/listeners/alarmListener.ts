@@ -2,6 +2,7 @@ import {min} from 'lodash-es';
 import {RING_TIMEOUT_MS} from '../../domain/alarm';
 import {CLAIM_LEAD_MS, listNextOccurrences} from '../../domain/alarmSchedule';
 import {t} from '../../i18n/i18n';
+import {selectPermissionStatus} from '../selectors/permissionSelectors';
 import {serializeTask} from '../serializeTask';
 import {advanceAlarms} from '../slices/alarmsSlice';
 import {showToast} from '../slices/toastSlice';
@@ -22,7 +23,10 @@ export function startAlarmListener(context: ListenerContext) {
       return;
     }
     await reconcileAlarmNotifications(services, alarms).catch(() => {
-      dispatch(showToast(t('alarm.scheduleFailed')));
+      // Without the permission iOS refuses to schedule, and the list already warns of that.
+      if (selectPermissionStatus(getState(), 'notifications') === 'granted') {
+        dispatch(showToast(t('alarm.scheduleFailed')));
+      }
     });
   });
 

@@ -24,7 +24,7 @@ export function startMonitorListener(
 ) {
   const {services, dispatch, getState, watchState} = context;
   const cryResponder = createCryResponder(context);
-  const watchdog = createMonitorWatchdog(services.notifier);
+  const watchdog = createMonitorWatchdog(context);
   const stallTimer = createDeadlineTimer(context, checkForStall);
   let lastAudioAt = 0;
 

@@ -1,7 +1,8 @@
 import {SECOND_MS} from '../../domain/time';
 import {t} from '../../i18n/i18n';
-import type {Notifier} from '../../services/notifier';
+import {selectPermissionStatus} from '../selectors/permissionSelectors';
 import {serializeTask} from '../serializeTask';
+import type {ListenerContext} from './listenerContext';
 
 const NOTIFICATION_ID = 'monitor-stopped';
 const TIMEOUT_MS = 90 * SECOND_MS;
@@ -11,7 +12,10 @@ const POSTPONE_INTERVAL_MS = 30 * SECOND_MS;
  * A "stopped listening" notification that arriving audio keeps postponing, so
  * that the OS delivers it even if the app dies.
  */
-export function createMonitorWatchdog(notifier: Notifier) {
+export function createMonitorWatchdog({
+  services: {notifier},
+  getState,
+}: ListenerContext) {
   let postponedAt: number | null = null;
   let scheduledFor = 0;
 
@@ -20,7 +24,10 @@ export function createMonitorWatchdog(notifier: Notifier) {
     if (postponedAt === null || isDelivered) {
       await notifier.cancelNotification(NOTIFICATION_ID);
     }
-    if (postponedAt !== null) {
+    // Without the permission iOS refuses to schedule, and the screen already warns of that.
+    const isAllowed =
+      selectPermissionStatus(getState(), 'notifications') === 'granted';
+    if (postponedAt !== null && isAllowed) {
       scheduledFor = postponedAt + TIMEOUT_MS;
       await notifier.scheduleNotification(scheduledFor, {
         id: NOTIFICATION_ID,
