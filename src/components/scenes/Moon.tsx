@@ -1,16 +1,21 @@
-import {clamp} from 'lodash-es';
+import {clamp, range} from 'lodash-es';
 import {useId} from 'react';
 import {
   Circle,
   ClipPath,
   Defs,
-  Ellipse,
   G,
   Path,
   RadialGradient,
   Stop,
 } from 'react-native-svg';
 import {SYNODIC_MONTH_DAYS} from '../../domain/moonPhase';
+import {
+  getCraterPath,
+  getMariaPaths,
+  getRayPath,
+  MOON_RADIUS,
+} from './moonSurface';
 
 export interface MoonProps {
   x: number;
@@ -21,54 +26,97 @@ export interface MoonProps {
   isMirrored?: boolean;
   color?: string;
   mariaColor?: string;
+  /** Makes the unlit part opaque, so that it hides the stars and glow behind it. */
+  shadowColor?: string;
   /** How visible the unlit part is, from 0 to 1. */
   earthshine?: number;
 }
 
-/** The drawing's own radius; paths at unit size lose precision on Android. */
-const RADIUS = 100;
+// Soft edges are stacks of translucent paths, because SVG blur is slow on phones.
+const DETAILED_LAYER_COUNTS = {light: 20, maria: 9};
+const PLAIN_LAYER_COUNTS = {light: 5, maria: 4};
+const MIN_DETAILED_RADIUS = 50;
 
-/** The near side's maria, as [x, y, radiusX, radiusY]. */
-const MARIA = [
-  [-28, -48, 36, 31], // Imbrium
-  [-66, -14, 30, 46], // Oceanus Procellarum
-  [-42, 4, 30, 28], // Cognitum and Insularum
-  [20, -42, 24, 24], // Serenitatis
-  [42, -13, 27, 25], // Tranquillitatis
-  [76, -29, 15, 17], // Crisium
-  [68, 13, 17, 25], // Fecunditatis
-  [48, 27, 13, 15], // Nectaris
-  [-22, 36, 26, 21], // Nubium
-  [-55, 41, 15, 15], // Humorum
-  [2, -20, 17, 14], // Vaporum
-  [-4, -80, 42, 9], // Frigoris
-];
+/** The combined opacity of the maria layers. */
+const MARIA_OPACITY = 0.26;
+const RAY_SCALES = [1, 0.7, 0.45];
 
-/** Bright craters, as [x, y, radius]: Tycho, Copernicus and Kepler. */
-const CRATERS = [
-  [-13, 69, 11],
-  [-33, -17, 8],
-  [-59, -13, 5],
-];
+/** Sun elevations, in radians, between which the surface goes from dark to fully lit. */
+const DAWN_ELEVATION = -0.05;
+const DAYLIGHT_ELEVATION = 0.22;
 
-/** Stacked translucent copies of the lit area soften the terminator. */
-const TERMINATOR_LAYERS = [
-  {offset: -0.06, opacity: 0.12},
-  {offset: -0.03, opacity: 0.25},
-  {offset: 0, opacity: 0.4},
-  {offset: 0.03, opacity: 0.6},
-  {offset: 0.06, opacity: 1},
-];
-
-/** `terminatorX` runs from 1 at New Moon to -1 at Full Moon. */
-function getLitPath(terminatorX: number, isWaxing: boolean): string {
-  const isCrescent = terminatorX > 0;
-  const limbSweep = isWaxing ? 1 : 0;
-  const terminatorSweep = isCrescent === isWaxing ? 0 : 1;
-  const terminatorRadius = Math.max(0.01, Math.abs(terminatorX) * RADIUS);
+/**
+ * The area where the sun is above `elevation`, for a moon that is lit from the
+ * right. `elongation` runs from 0 at New Moon to π at Full Moon.
+ */
+function getLitPath(elongation: number, elevation: number): string {
+  // The soft edge narrows to nothing as the terminator reaches the limb.
+  const angle = elongation - elevation * Math.sin(elongation) ** 0.7;
+  const terminatorX = Math.cos(clamp(angle, 0, Math.PI)) * MOON_RADIUS;
+  const terminatorRadius = Math.max(0.01, Math.abs(terminatorX)).toFixed(2);
   return (
-    `M0 ${-RADIUS}A${RADIUS} ${RADIUS} 0 0 ${limbSweep} 0 ${RADIUS}` +
-    `A${terminatorRadius} ${RADIUS} 0 0 ${terminatorSweep} 0 ${-RADIUS}Z`
+    `M0 ${-MOON_RADIUS}A${MOON_RADIUS} ${MOON_RADIUS} 0 0 1 0 ${MOON_RADIUS}` +
+    `A${terminatorRadius} ${MOON_RADIUS} 0 0 ${terminatorX > 0 ? 0 : 1} 0 ${-MOON_RADIUS}Z`
+  );
+}
+
+interface SunlightProps {
+  elongation: number;
+  color: string;
+  transform: string;
+}
+
+/** Each layer adds an equal step of light, and the steps are closest at the terminator. */
+function Sunlight({
+  elongation,
+  color,
+  transform,
+  layerCount,
+}: SunlightProps & {layerCount: number}) {
+  return (
+    <G transform={transform} fill={color}>
+      {range(layerCount).map(index => {
+        const progress = (index / (layerCount - 1)) ** 1.8;
+        const elevation =
+          DAWN_ELEVATION + progress * (DAYLIGHT_ELEVATION - DAWN_ELEVATION);
+        return (
+          <Path
+            key={index}
+            d={getLitPath(elongation, elevation)}
+            fillOpacity={1 / (layerCount - index)}
+          />
+        );
+      })}
+    </G>
+  );
+}
+
+/** Craters and their rays, whose highlights appear only in sunlight. */
+function Craters({
+  elongation,
+  color,
+  transform,
+  mariaColor,
+}: SunlightProps & {mariaColor: string}) {
+  const clipId = useId();
+  return (
+    <>
+      <Defs>
+        <ClipPath id={clipId}>
+          <Path d={getLitPath(elongation, 0.06)} transform={transform} />
+        </ClipPath>
+      </Defs>
+      <G clipPath={`url(#${clipId})`} fill={color}>
+        {RAY_SCALES.map(scale => (
+          <Path key={scale} d={getRayPath(scale)} fillOpacity={0.13} />
+        ))}
+        <Path d={getCraterPath(1.35)} fillOpacity={0.2} />
+      </G>
+      <G fill={mariaColor}>
+        <Path d={getCraterPath(1)} fillOpacity={0.06} />
+        <Path d={getCraterPath(0.8)} fillOpacity={0.06} />
+      </G>
+    </>
   );
 }
 
@@ -81,65 +129,44 @@ export function Moon({
   isMirrored,
   color = '#FDF3DC',
   mariaColor = '#4A4C74',
+  shadowColor,
   earthshine = 0.12,
 }: MoonProps) {
-  const id = useId();
+  const limbId = useId();
+  const isDetailed = radius >= MIN_DETAILED_RADIUS;
+  const layerCounts = isDetailed ? DETAILED_LAYER_COUNTS : PLAIN_LAYER_COUNTS;
   const phaseAngle = (2 * Math.PI * ageDays) / SYNODIC_MONTH_DAYS;
-  const terminatorX = Math.cos(phaseAngle);
-  // The soft edge narrows as the terminator nears the limb.
-  const softness = Math.abs(Math.sin(phaseAngle));
-  const scale = radius / RADIUS;
+  const isWaxing = Math.sin(phaseAngle) >= 0;
+  const sunlight = {
+    elongation: Math.acos(Math.cos(phaseAngle)),
+    color,
+    transform: `scale(${isWaxing ? 1 : -1} 1)`,
+  };
+  const scale = radius / MOON_RADIUS;
   return (
     <G
       transform={`translate(${x} ${y}) scale(${isMirrored ? -scale : scale} ${scale})`}>
       <Defs>
-        <RadialGradient id={`${id}mare`}>
-          <Stop offset={0.45} stopColor={mariaColor} stopOpacity={0.27} />
-          <Stop offset={1} stopColor={mariaColor} stopOpacity={0} />
+        <RadialGradient id={limbId}>
+          <Stop offset={0.6} stopColor={mariaColor} stopOpacity={0.04} />
+          <Stop offset={0.9} stopColor={mariaColor} stopOpacity={0.1} />
+          <Stop offset={1} stopColor={mariaColor} stopOpacity={0.04} />
         </RadialGradient>
-        <RadialGradient id={`${id}limb`}>
-          <Stop offset={0.65} stopColor={mariaColor} stopOpacity={0} />
-          <Stop offset={1} stopColor={mariaColor} stopOpacity={0.18} />
-        </RadialGradient>
-        <ClipPath id={`${id}disc`}>
-          <Circle r={RADIUS} />
-        </ClipPath>
       </Defs>
-      <Circle r={RADIUS} fill={color} fillOpacity={earthshine} />
-      {TERMINATOR_LAYERS.map(({offset, opacity}) => (
-        <Path
-          key={offset}
-          d={getLitPath(
-            clamp(terminatorX + offset * softness, -1, 1),
-            phaseAngle < Math.PI,
-          )}
-          fill={color}
-          fillOpacity={opacity}
-        />
-      ))}
-      <G clipPath={`url(#${id}disc)`}>
-        {MARIA.map(([cx, cy, rx, ry]) => (
-          <Ellipse
-            key={cx}
-            cx={cx}
-            cy={cy}
-            rx={rx}
-            ry={ry}
-            fill={`url(#${id}mare)`}
-          />
-        ))}
-        {CRATERS.map(([cx, cy, craterRadius]) => (
-          <Circle
-            key={cx}
-            cx={cx}
-            cy={cy}
-            r={craterRadius / 2}
-            fill={color}
-            fillOpacity={0.06}
-          />
+      {shadowColor !== undefined && (
+        <Circle r={MOON_RADIUS} fill={shadowColor} />
+      )}
+      <Circle r={MOON_RADIUS} fill={color} fillOpacity={earthshine} />
+      <Sunlight {...sunlight} layerCount={layerCounts.light} />
+      <Circle r={MOON_RADIUS} fill={`url(#${limbId})`} />
+      <G
+        fill={mariaColor}
+        fillOpacity={1 - (1 - MARIA_OPACITY) ** (1 / layerCounts.maria)}>
+        {getMariaPaths(layerCounts.maria).map((path, index) => (
+          <Path key={index} d={path} />
         ))}
       </G>
-      <Circle r={RADIUS} fill={`url(#${id}limb)`} />
+      {isDetailed && <Craters {...sunlight} mariaColor={mariaColor} />}
     </G>
   );
 }
