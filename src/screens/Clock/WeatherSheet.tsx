@@ -1,0 +1,53 @@
+import {useTranslation} from 'react-i18next';
+import {BottomSheet} from '../../components/sheets/BottomSheet';
+import {AppText} from '../../components/ui/AppText';
+import {Button} from '../../components/ui/Button';
+import {Notice} from '../../components/ui/Notice';
+import {useServices} from '../../hooks/useServices';
+import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {selectPermissionStatus} from '../../redux/selectors/permissionSelectors';
+import {updateClockPrefs} from '../../redux/slices/clockSlice';
+import {requestPermission} from '../../redux/thunks/permissionThunks';
+import {styles} from './styles';
+
+/** Says what weather sends, before the app asks for the location. */
+export function WeatherSheet({onClose}: {onClose(): void}) {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const {permissions} = useServices();
+  const isDenied = useAppSelector(
+    state => selectPermissionStatus(state, 'location') === 'denied',
+  );
+
+  function closeWithChoice(showWeather: boolean) {
+    dispatch(updateClockPrefs({showWeather}));
+    onClose();
+  }
+
+  async function requestLocation() {
+    if ((await dispatch(requestPermission('location'))) === 'granted') {
+      closeWithChoice(true);
+    }
+  }
+
+  function openLocationSettings() {
+    closeWithChoice(true);
+    permissions.openSettings('location');
+  }
+
+  return (
+    <BottomSheet title={t('clock.weather.sheetTitle')} onClose={onClose}>
+      <AppText style={styles.reason}>{t('clock.weather.reason')}</AppText>
+      {isDenied && <Notice message={t('clock.weather.denied')} />}
+      <Button
+        label={isDenied ? t('common.openSettings') : t('clock.weather.show')}
+        onPress={isDenied ? openLocationSettings : requestLocation}
+      />
+      <Button
+        variant="secondary"
+        label={t('clock.weather.hide')}
+        onPress={() => closeWithChoice(false)}
+      />
+    </BottomSheet>
+  );
+}
