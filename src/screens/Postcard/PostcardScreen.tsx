@@ -1,7 +1,15 @@
-import {useTranslation} from 'react-i18next';
-import {Screen} from '../../components/layout/Screen';
+import {useState} from 'react';
+import type {PostcardContent} from '../../domain/postcard';
+import {GeneratedPostcard} from './GeneratedPostcard';
+import {PostcardForm} from './PostcardForm';
+import {useCityIndex} from './useCityIndex';
 
 export function PostcardScreen() {
-  const {t} = useTranslation();
-  return <Screen title={t('postcard.title')}>{null}</Screen>;
+  const cityList = useCityIndex();
+  const [content, setContent] = useState<PostcardContent | null>(null);
+  return content ? (
+    <GeneratedPostcard content={content} onEdit={() => setContent(null)} />
+  ) : (
+    <PostcardForm cityList={cityList} onGenerate={setContent} />
+  );
 }
