@@ -1,0 +1,34 @@
+import type {Page} from 'playwright-core';
+import {pressControl, type Scenario} from '../scenario';
+
+const openBreathe = (page: Page) => pressControl(page, 'Breathe');
+
+async function runSession(page: Page, elapsedMs: number) {
+  await openBreathe(page);
+  await pressControl(page, 'Start');
+  await page.clock.fastForward(elapsedMs);
+}
+
+async function completeSession(page: Page) {
+  await runSession(page, 76_000);
+  await page.getByText('4 cycles completed').waitFor();
+}
+
+export const scenarios: Scenario[] = [
+  {name: 'breathe-ready', setUp: openBreathe},
+  {name: 'breathe-inhale', setUp: page => runSession(page, 19_000)},
+  {name: 'breathe-hold', setUp: page => runSession(page, 24_000)},
+  {name: 'breathe-exhale', setUp: page => runSession(page, 34_000)},
+  {name: 'breathe-done', setUp: completeSession},
+  {name: 'breathe-landscape-ready', sizes: ['landscape'], setUp: openBreathe},
+  {
+    name: 'breathe-landscape-running',
+    sizes: ['landscape'],
+    setUp: page => runSession(page, 24_000),
+  },
+  {
+    name: 'breathe-landscape-done',
+    sizes: ['landscape'],
+    setUp: completeSession,
+  },
+];
