@@ -1,0 +1,45 @@
+import {StyleSheet} from 'react-native';
+import {GAP, RADII} from '../../theme/metrics';
+
+export const styles = StyleSheet.create({
+  ridges: {position: 'absolute', bottom: 0, left: 0, pointerEvents: 'none'},
+  layout: {flexGrow: 1, alignItems: 'center'},
+  portrait: {justifyContent: 'space-evenly', gap: GAP},
+  landscape: {flexDirection: 'row', gap: 32},
+  panel: {alignSelf: 'stretch', justifyContent: 'center'},
+  sidePanel: {flex: 1},
+  cards: {gap: GAP},
+
+  dial: {alignItems: 'center', justifyContent: 'center'},
+  ring: {position: 'absolute', pointerEvents: 'none'},
+  pausedRing: {opacity: 0.5},
+  dialText: {alignItems: 'center', paddingTop: 4},
+  dialCaption: {fontSize: 15},
+  dots: {flexDirection: 'row', gap: 6, marginTop: 10},
+  dot: {
+    width: 7,
+    height: 7,
+    borderRadius: RADII.pill,
+    backgroundColor: '#FFFFFF',
+  },
+  emptyDot: {opacity: 0.3},
+
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 30,
+  },
+
+  soundCard: {flexDirection: 'row', alignItems: 'center', padding: 0},
+  soundSummary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP,
+    padding: GAP,
+    paddingRight: 16,
+  },
+  soundText: {flex: 1, gap: 1},
+  restoreSound: {marginRight: GAP},
+});
