@@ -63,7 +63,7 @@ export function AboutScreen() {
   }
 
   return (
-    <Screen title={t('settings.about.title')} hasStars>
+    <Screen title={t('settings.about.title')}>
       <View style={styles.identity}>
         <AppEmblem />
         <AppText variant="title">{t('common.appName')}</AppText>
