@@ -14,3 +14,14 @@ export async function startDefaultSet({soundId = null} = {}) {
   await app.dispatch(chooseFocusSound(soundId), startFocus());
   return app;
 }
+
+export const FOCUS_SOUND = {desk_fan: 0.7};
+export const SILENCE = {};
+
+export const startSetWithSound = () => startDefaultSet({soundId: 'desk_fan'});
+
+/** The gain of each sound, once any start or stop ramp has finished. */
+export async function getSettledGains({audioOutput}) {
+  await advanceTime(200);
+  return audioOutput.getGains();
+}
