@@ -24,7 +24,7 @@ async function openWithProbe(context) {
 
 async function playPinkNoise(page) {
   await pressControl(page, /Tinnitus Relief/);
-  await pressControl(page, 'Play Pink noise');
+  await pressControl(page, /^Play Pink noise/);
   await waitForSound(page);
   await pressControl(page, /^Open player/);
 }

@@ -19,7 +19,7 @@ async function ringAlarm(page: Page) {
 
 async function typeLabel(page: Page, label: string) {
   await openSampleAlarms(page);
-  await pressControl(page, /^Edit alarm, 06:30/);
+  await pressControl(page, /^06:30/);
   await page.getByLabel('Label').fill(label);
 }
 
@@ -46,7 +46,7 @@ export const scenarios: Scenario[] = [
     name: 'alarm-editor',
     async setUp(page) {
       await openSampleAlarms(page);
-      await pressControl(page, /^Edit alarm, 06:30/);
+      await pressControl(page, /^06:30/);
     },
   },
   {

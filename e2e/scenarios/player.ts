@@ -77,7 +77,7 @@ export const scenarios: Scenario[] = [
     name: 'category-relax',
     async setUp(page) {
       await pressControl(page, /Relax & Sleep/);
-      await pressControl(page, 'Play Gentle rain');
+      await pressControl(page, /^Play Gentle rain/);
     },
   },
   {
@@ -94,7 +94,7 @@ export const scenarios: Scenario[] = [
       await pressControl(page, /Relax & Sleep/);
       await pressControl(page, 'Add Gentle rain to mix');
       await pressControl(page, 'Add Ocean waves to mix');
-      await pressControl(page, 'Play Crackling fire');
+      await pressControl(page, /^Play Crackling fire/);
     },
   },
   ...CATEGORY_NAMES.map(name => ({

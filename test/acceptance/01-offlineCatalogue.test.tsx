@@ -11,7 +11,7 @@ async function playThreeLoopsOffline() {
   const {services} = await renderApp();
   services.network.isConnected = false;
   await pressControl(/Relax & Sleep/);
-  await pressControl('Play Gentle rain');
+  await pressControl(/^Play Gentle rain/);
   await advanceTime(3 * loopMs + 1000);
   return services.audioOutput;
 }

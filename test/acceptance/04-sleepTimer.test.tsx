@@ -12,8 +12,8 @@ import {advanceTime} from '../testClock';
 async function playWithFiveMinuteTimer() {
   const app = await renderApp();
   await pressControl(/Relax & Sleep/);
-  await pressControl('Play Gentle rain');
-  await pressControl('Open player, Gentle rain');
+  await pressControl(/^Play Gentle rain/);
+  await pressControl(/^Open player/);
   await pressControl('5 min', 'radio');
   await pressControl('Close');
   return app;

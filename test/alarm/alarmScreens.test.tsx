@@ -18,7 +18,7 @@ async function openAlarmList(options) {
 
 async function openEditor() {
   const app = await openAlarmList({startTime: '2027-01-14T22:47'});
-  await pressControl(/^Edit alarm/);
+  await pressControl(/^06:30/);
   return app;
 }
 

@@ -8,7 +8,7 @@ import {
   setMasterVolume,
   setTimer,
 } from '../../src/redux/slices/playerSlice';
-import {playSound} from '../../src/redux/thunks/playerThunks';
+import {playSound, toggleMixItem} from '../../src/redux/thunks/playerThunks';
 import {createAlarmAction} from '../alarm/alarmHelpers';
 import {turnScreenOff} from '../createTestStore';
 import {synthesizeCry} from '../cry/synthesizeCry';
@@ -30,6 +30,16 @@ it('replaces the playing sound and its timer', async () => {
 
   expect(audioOutput.getActiveSoundIds()).toEqual(SOOTHING_SOUND_IDS);
   expect(getState().player.timer.durationMin).toBe(15);
+});
+
+it('offers Undo for an unsaved mix that it replaces', async () => {
+  const {dispatch, microphone, getState} = await createListeningStore();
+  await dispatch(toggleMixItem('gentle_rain'), toggleMixItem('night_wind'));
+  const {items} = getState().player;
+
+  await hearCry(microphone);
+
+  expect(getState().toast.current.undoSelection.items).toEqual(items);
 });
 
 it('stops after the soothing duration with the screen off, and keeps listening', async () => {

@@ -128,7 +128,7 @@ it('restores an unsaved mix with Undo after a tap replaced it', async () => {
   const {store} = await renderWithUnsavedMix();
   const {items} = store.getState().player;
   await pressControl(/Relax & Sleep/);
-  await pressControl('Play Ocean waves');
+  await pressControl(/^Play Ocean waves/);
 
   await pressControl('Undo');
 
@@ -139,7 +139,7 @@ it('removes a sound when its "In mix" button is pressed', async () => {
   const {store} = await renderWithUnsavedMix();
   await pressControl(/Relax & Sleep/);
 
-  await pressControl('Remove Night wind from mix');
+  await pressControl('In mix: remove Night wind');
 
   expect(store.getState().player.items).toMatchObject([
     {soundId: 'gentle_rain'},

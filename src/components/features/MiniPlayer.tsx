@@ -23,72 +23,66 @@ import {PlayPauseButton} from './PlayPauseButton';
 /** The bottom padding that keeps a list's last row above the mini player. */
 export const MINI_PLAYER_CLEARANCE = 104;
 
-function PlaybackStatusText() {
+function usePlaybackStatusText(): string {
   const {t} = useTranslation();
   const status = useAppSelector(selectPlaybackStatus);
   const countdown = useTimerCountdown();
-  const texts =
-    countdown === null
-      ? {
-          idle: t('player.stopped'),
-          paused: t('player.paused'),
-          playing: t('player.noTimer'),
-          fading: t('player.noTimer'),
-        }
-      : {
-          idle: t('player.stopped'),
-          paused: t('player.pausedWithTimer', {countdown}),
-          playing: t('player.stopsIn', {countdown}),
-          fading: t('player.fading', {countdown}),
-        };
+  if (status === 'idle') {
+    return t('player.stopped');
+  }
+  if (countdown === null) {
+    return status === 'paused' ? t('player.paused') : t('player.noTimer');
+  }
+  return t(`player.withTimer.${status}`, {countdown});
+}
+
+function PlayerSummary({onPress}: {onPress(): void}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const title = useAppSelector(selectPlayerTitle);
+  const status = usePlaybackStatusText();
+  const categoryId = useAppSelector(({player: {items}}) =>
+    items.length > 0 ? getSound(items[0].soundId).categoryId : 'customMixer',
+  );
   return (
-    <AppText
-      variant="caption"
-      isSecondary
-      numberOfLines={1}
-      style={useStyles().status}>
-      {texts[status]}
-    </AppText>
+    <Touchable
+      aria-label={t('player.open', {title, status})}
+      onPress={onPress}
+      style={styles.summary}>
+      <View style={styles.artwork}>
+        <CategoryScene categoryId={categoryId} variant="thumbnail" />
+      </View>
+      <View style={styles.text}>
+        <AppText variant="label" numberOfLines={1}>
+          {title}
+        </AppText>
+        <AppText
+          variant="caption"
+          isSecondary
+          numberOfLines={1}
+          style={styles.status}>
+          {status}
+        </AppText>
+      </View>
+    </Touchable>
   );
 }
 
 function MiniPlayerBar() {
-  const {t} = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sideOffset = useContentPadding() - 8;
-  const title = useAppSelector(selectPlayerTitle);
-  const categoryId = useAppSelector(({player: {items}}) =>
-    items.length > 0 ? getSound(items[0].soundId).categoryId : 'customMixer',
-  );
+  const position = {
+    left: sideOffset,
+    right: sideOffset,
+    bottom: Math.max(insets.bottom, GAP),
+  };
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
     <>
-      <FadeIn
-        offsetY={24}
-        style={[
-          styles.bar,
-          {
-            left: sideOffset,
-            right: sideOffset,
-            bottom: Math.max(insets.bottom, GAP),
-          },
-        ]}>
-        <Touchable
-          aria-label={t('player.open', {title})}
-          onPress={() => setIsSheetOpen(true)}
-          style={styles.summary}>
-          <View style={styles.artwork}>
-            <CategoryScene categoryId={categoryId} variant="thumbnail" />
-          </View>
-          <View style={styles.text}>
-            <AppText variant="label" numberOfLines={1}>
-              {title}
-            </AppText>
-            <PlaybackStatusText />
-          </View>
-        </Touchable>
+      <FadeIn offsetY={24} style={[styles.bar, position]}>
+        <PlayerSummary onPress={() => setIsSheetOpen(true)} />
         <PlayPauseButton size={46} />
       </FadeIn>
       {isSheetOpen && <PlayerSheet onClose={() => setIsSheetOpen(false)} />}

@@ -18,7 +18,7 @@ export function TimeNumerals({
 }: TimeNumeralsProps) {
   const {digits, period} = useFormatters().getTimeParts(hour, minute);
   return (
-    <View accessible style={styles.time}>
+    <View style={styles.time}>
       <AppText variant="numeral" isSecondary={isSecondary} style={{fontSize}}>
         {digits}
       </AppText>

@@ -33,8 +33,11 @@ export interface MoonProps {
 }
 
 // Soft edges are stacks of translucent paths, because SVG blur is slow on phones.
-const DETAILED_LAYER_COUNTS = {light: 20, maria: 9};
-const PLAIN_LAYER_COUNTS = {light: 5, maria: 4};
+const HIGH_DETAIL = {
+  lightLayerCount: 20,
+  maria: {layerCount: 9, pointCount: 14},
+};
+const LOW_DETAIL = {lightLayerCount: 5, maria: {layerCount: 3, pointCount: 7}};
 const MIN_DETAILED_RADIUS = 50;
 
 /** The combined opacity of the maria layers. */
@@ -134,7 +137,7 @@ export function Moon({
 }: MoonProps) {
   const limbId = useId();
   const isDetailed = radius >= MIN_DETAILED_RADIUS;
-  const layerCounts = isDetailed ? DETAILED_LAYER_COUNTS : PLAIN_LAYER_COUNTS;
+  const {lightLayerCount, maria} = isDetailed ? HIGH_DETAIL : LOW_DETAIL;
   const phaseAngle = (2 * Math.PI * ageDays) / SYNODIC_MONTH_DAYS;
   const isWaxing = Math.sin(phaseAngle) >= 0;
   const sunlight = {
@@ -157,12 +160,12 @@ export function Moon({
         <Circle r={MOON_RADIUS} fill={shadowColor} />
       )}
       <Circle r={MOON_RADIUS} fill={color} fillOpacity={earthshine} />
-      <Sunlight {...sunlight} layerCount={layerCounts.light} />
+      <Sunlight {...sunlight} layerCount={lightLayerCount} />
       <Circle r={MOON_RADIUS} fill={`url(#${limbId})`} />
       <G
         fill={mariaColor}
-        fillOpacity={1 - (1 - MARIA_OPACITY) ** (1 / layerCounts.maria)}>
-        {getMariaPaths(layerCounts.maria).map((path, index) => (
+        fillOpacity={1 - (1 - MARIA_OPACITY) ** (1 / maria.layerCount)}>
+        {getMariaPaths(maria).map((path, index) => (
           <Path key={index} d={path} />
         ))}
       </G>

@@ -48,7 +48,7 @@ const RAY_SYSTEMS: Feature[] = [
 ];
 
 const SHORE_WIDTH_DEGREES = 6;
-const OUTLINE_POINT_COUNT = 14;
+const CRATER_POINT_COUNT = 8;
 const RAY_COUNT = 13;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
@@ -75,11 +75,16 @@ function projectPoint(
 }
 
 /** A smooth outline around the feature, whose `radius` varies by the fraction `roughness`. */
-function createOutline(feature: Feature, radius: number, roughness: number) {
+function createOutline(
+  feature: Feature,
+  radius: number,
+  roughness: number,
+  pointCount: number,
+) {
   const [latitude, longitude] = feature;
   const seed = latitude * 7 + longitude;
-  const points = range(OUTLINE_POINT_COUNT).map(index => {
-    const bearing = (2 * Math.PI * index) / OUTLINE_POINT_COUNT;
+  const points = range(pointCount).map(index => {
+    const bearing = (2 * Math.PI * index) / pointCount;
     const variation =
       0.5 * Math.sin(3 * bearing + seed) +
       0.5 * Math.sin(index ** 2 + seed + radius * 1.7);
@@ -109,21 +114,26 @@ function createRays(feature: Feature, scale: number): string {
   return `M${points.map(formatPoint).join('L')}Z`;
 }
 
-/** `layerCount` nested paths, which give soft shores when each is translucent. */
-export const getMariaPaths = memoize((layerCount: number) =>
+interface MariaDetail {
+  layerCount: number;
+  pointCount: number;
+}
+
+/** Nested paths, which give soft shores when each is translucent. Cached by the argument's identity. */
+export const getMariaPaths = memoize(({layerCount, pointCount}: MariaDetail) =>
   range(layerCount).map(layerIndex => {
     const depth = (layerIndex + 0.5) / layerCount;
     const margin = SHORE_WIDTH_DEGREES * (0.75 - depth);
-    return MARIA.map(mare => createOutline(mare, mare[2] + margin, 0.24)).join(
-      '',
-    );
+    return MARIA.map(mare =>
+      createOutline(mare, mare[2] + margin, 0.24, pointCount),
+    ).join('');
   }),
 );
 
 export const getCraterPath = memoize((scale: number) =>
-  CRATERS.map(crater => createOutline(crater, crater[2] * scale, 0.04)).join(
-    '',
-  ),
+  CRATERS.map(crater =>
+    createOutline(crater, crater[2] * scale, 0.04, CRATER_POINT_COUNT),
+  ).join(''),
 );
 
 export const getRayPath = memoize((scale: number) =>

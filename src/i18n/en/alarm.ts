@@ -3,7 +3,7 @@ export const alarm = {
   add: 'Add alarm',
   newTitle: 'New alarm',
   editTitle: 'Edit alarm',
-  editLabel: 'Edit alarm, {{summary}}',
+
   toggleLabel: '{{time}} alarm',
   next: 'Next alarm',
   nextIn: 'Next alarm in',

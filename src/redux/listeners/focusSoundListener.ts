@@ -17,6 +17,7 @@ import {
 import {setFocusSoundControl} from '../slices/focusSlice';
 import {playForTool, stopPlayback} from '../slices/playerSlice';
 import {showToast} from '../slices/toastSlice';
+import {playWithUndo} from '../thunks/playerThunks';
 import type {ListenerContext} from './listenerContext';
 
 /** The sound that the timer calls for: none during a break, a pause or when ready. */
@@ -82,12 +83,14 @@ export function startFocusSoundListener({
       ? selectItemVolume(state, soundId)
       : DEFAULT_ITEM_VOLUME;
     dispatch(
-      playForTool({
-        owner: 'focus',
-        items: [{soundId, volume}],
-        mixId: null,
-        timerMin: null,
-      }),
+      playWithUndo(
+        playForTool({
+          owner: 'focus',
+          items: [{soundId, volume}],
+          mixId: null,
+          timerMin: null,
+        }),
+      ),
     );
   });
 }

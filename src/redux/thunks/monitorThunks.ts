@@ -14,6 +14,7 @@ import {
 import {playForTool, setMasterVolume} from '../slices/playerSlice';
 import type {AppThunk} from '../types';
 import {requestPermission} from './permissionThunks';
+import {playWithUndo} from './playerThunks';
 
 export const startMonitor =
   (): AppThunk<Promise<void>> => async (dispatch, getState) => {
@@ -37,13 +38,16 @@ export const startSoothing = (): AppThunk => (dispatch, getState) => {
     setMasterVolume(Math.max(player.masterVolume, MIN_SOOTHING_MASTER_VOLUME)),
   );
   dispatch(
-    playForTool({
-      owner: 'monitor',
-      // A crying baby gets a sound even if this version lacks all of the mix's own.
-      items: playableItems.length > 0 ? playableItems : STARTER_SOOTHING_ITEMS,
-      mixId: monitor.soothingMixId,
-      timerMin: monitor.soothingMin,
-    }),
+    playWithUndo(
+      playForTool({
+        owner: 'monitor',
+        // A crying baby gets a sound even if this version lacks all of the mix's own.
+        items:
+          playableItems.length > 0 ? playableItems : STARTER_SOOTHING_ITEMS,
+        mixId: monitor.soothingMixId,
+        timerMin: monitor.soothingMin,
+      }),
+    ),
   );
 };
 

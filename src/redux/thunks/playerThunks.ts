@@ -1,3 +1,4 @@
+import type {PayloadAction} from '@reduxjs/toolkit';
 import {isEqual} from 'lodash-es';
 import {
   DEFAULT_ITEM_VOLUME,
@@ -18,16 +19,16 @@ import {
 import {showToast} from '../slices/toastSlice';
 import type {AppThunk} from '../types';
 
-/** Plays `selection`, and offers Undo if that discards an unsaved mix. */
-const replaceSelection =
-  (selection: PlayerSelection): AppThunk =>
+/** Dispatches `playAction`, and offers Undo if that discards an unsaved mix. */
+export const playWithUndo =
+  (playAction: PayloadAction<PlayerSelection>): AppThunk =>
   (dispatch, getState) => {
     const {player, mixes} = getState();
     const {items, mixId} = player;
     const isUnsavedMix =
       items.length > 1 &&
       !mixes.records.some(mix => isEqual(getPlayableItems(mix.items), items));
-    dispatch(playSelection(selection));
+    dispatch(playAction);
     if (isUnsavedMix) {
       dispatch(showToast(t('player.mixReplaced'), {items, mixId}));
     }
@@ -41,7 +42,7 @@ export const playSound =
       item => item.soundId === soundId,
     );
     const item = currentItem ?? {soundId, volume: DEFAULT_ITEM_VOLUME};
-    dispatch(replaceSelection({items: [item], mixId: null}));
+    dispatch(playWithUndo(playSelection({items: [item], mixId: null})));
   };
 
 export const playMix =
@@ -49,7 +50,7 @@ export const playMix =
   dispatch => {
     const items = getPlayableItems(mix.items);
     if (items.length > 0) {
-      dispatch(replaceSelection({items, mixId: mix.id}));
+      dispatch(playWithUndo(playSelection({items, mixId: mix.id})));
     }
     if (items.length < mix.items.length) {
       dispatch(

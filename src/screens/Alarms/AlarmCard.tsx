@@ -25,9 +25,13 @@ const MISSED_VISIBLE_MS = 12 * HOUR_MS;
 
 function DayInitials({days}: {days: number[]}) {
   const theme = useTheme();
+  const weekdays = useWeekdays();
+  const dayNames = weekdays
+    .filter(({day}) => days.includes(day))
+    .map(({name}) => name);
   return (
-    <View style={styles.days}>
-      {useWeekdays().map(({day, initial}) => (
+    <View role="img" aria-label={dayNames.join(', ')} style={styles.days}>
+      {weekdays.map(({day, initial}) => (
         <View key={day} style={styles.day}>
           <AppText
             variant={days.includes(day) ? 'chip' : 'caption'}
@@ -54,35 +58,23 @@ export function AlarmCard({alarm}: {alarm: Alarm}) {
   const theme = useTheme();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const weekdays = useWeekdays();
   const {formatTime, formatTimeOfDay} = useFormatters();
   const lacksPermission = useAppSelector(
     state => selectMissingAlarmPermissions(state).length > 0,
   );
 
   const time = formatTimeOfDay(hour, minute);
-  const dayNames = weekdays
-    .filter(({day}) => days.includes(day))
-    .map(({name}) => name);
   const wasMissed =
     missedAt !== null && Date.now() - missedAt < MISSED_VISIBLE_MS;
   const warnings = [
     ...(enabled && lacksPermission ? [t('alarm.mayNotRing')] : []),
     ...(wasMissed ? [t('alarm.missedAt', {time: formatTime(missedAt)})] : []),
   ];
-  const summary = [
-    time,
-    label,
-    dayNames.join(', ') || t('alarm.once'),
-    ...warnings,
-  ]
-    .filter(Boolean)
-    .join(', ');
 
   return (
     <Card style={styles.card}>
       <Touchable
-        aria-label={t('alarm.editLabel', {summary})}
+        accessibilityHint={t('alarm.editTitle')}
         onPress={() => navigation.navigate('AlarmEditor', {alarmId: id})}
         style={styles.cardBody}>
         <TimeNumerals

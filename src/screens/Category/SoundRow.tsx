@@ -24,12 +24,12 @@ export function SoundRow({sound: {id, name}}: {sound: Sound}) {
   const dispatch = useAppDispatch();
   const isInMix = useAppSelector(state => selectIsInMix(state, id));
   const isPlaying = useAppSelector(state => isInMix && selectIsPlaying(state));
+  const status = isPlaying ? t('player.loopPlaying') : t('player.loop');
 
   return (
     <View style={[styles.row, isInMix && styles.rowInMix]}>
       <Touchable
-        aria-label={t('player.playSound', {name})}
-        accessibilityState={{selected: isPlaying}}
+        aria-label={t('player.playSound', {name, status})}
         onPress={() => dispatch(playSound(id))}
         style={styles.sound}>
         <SoundBadge soundId={id} />
@@ -38,7 +38,7 @@ export function SoundRow({sound: {id, name}}: {sound: Sound}) {
           <View style={styles.loopBadge}>
             <Icon icon={Repeat} size={13} color={theme.secondaryText} />
             <AppText variant="caption" isSecondary style={styles.loopText}>
-              {isPlaying ? t('player.loopPlaying') : t('player.loop')}
+              {status}
             </AppText>
           </View>
         </View>
@@ -47,7 +47,7 @@ export function SoundRow({sound: {id, name}}: {sound: Sound}) {
         label={isInMix ? t('mixer.inMix') : t('mixer.addToMix')}
         aria-label={
           isInMix
-            ? t('mixer.removeSoundLabel', {name})
+            ? t('mixer.inMixLabel', {name})
             : t('mixer.addSoundLabel', {name})
         }
         icon={isInMix ? Check : undefined}
