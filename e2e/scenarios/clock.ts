@@ -15,9 +15,7 @@ async function openClock(page: Page) {
 }
 
 function showControls(page: Page) {
-  return page
-    .getByRole('button', {name: 'Show controls'})
-    .click({position: {x: 20, y: 20}});
+  return page.getByRole('heading', {name: /^\d+:\d+/}).click();
 }
 
 /** With weather, and a sound playing on a 30-minute timer. */
@@ -39,12 +37,14 @@ async function openControls(page: Page) {
 async function openTimerSheet(page: Page) {
   await openControls(page);
   await pressControl(page, 'Timer');
+  await page.getByRole('dialog').waitFor();
 }
 
 async function openWeatherSheet(page: Page) {
   await openClock(page);
   await showControls(page);
   await pressControl(page, 'Weather', 'switch');
+  await page.getByRole('dialog').waitFor();
 }
 
 function createStoredClock(fields: Record<string, unknown>) {

@@ -101,6 +101,12 @@ describe('the controls', () => {
     expect(queryControls()).not.toBeOnTheScreen();
   });
 
+  it('appear on a tap on the time', () => {
+    fireEvent.press(screen.getByText('22:00'));
+
+    expect(queryControls()).toBeOnTheScreen();
+  });
+
   it('show for 5 s', async () => {
     await showControls();
 

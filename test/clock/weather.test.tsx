@@ -164,7 +164,7 @@ describe('the cache', () => {
 
     expect(screen.getByText('4°C')).toBeOnTheScreen();
     expect(
-      screen.getByText('Weather unavailable · from 22:00'),
+      screen.getByText('Weather unavailable · updated 22:00'),
     ).toBeOnTheScreen();
   });
 

@@ -22,7 +22,7 @@ export const clock = {
     label: 'Weather',
     loading: 'Checking the weather…',
     unavailable: 'Weather unavailable',
-    lastReading: 'Weather unavailable · from {{time}}',
+    lastReading: 'Weather unavailable · updated {{time}}',
     readingLabel: '{{temperature}}, {{condition}}',
     celsius: '{{degrees}}°C',
     fahrenheit: '{{degrees}}°F',

@@ -62,12 +62,14 @@ export function ClockScreen() {
         <FaceFrame
           controlsHeight={controlsHeight}
           areControlsVisible={areControlsVisible}>
-          {/* A tap meant for the controls must not open a bright browser. */}
-          <ClockFace
-            onCreditPress={
-              areControlsVisible ? openWeatherCredit : showControls
-            }
-          />
+          <Pressable accessible={false} onPress={showControls}>
+            {/* A tap meant for the controls must not open a bright browser. */}
+            <ClockFace
+              onCreditPress={
+                areControlsVisible ? openWeatherCredit : showControls
+              }
+            />
+          </Pressable>
         </FaceFrame>
         <ControlsHint isHidden={areControlsVisible} />
         {areControlsVisible && (

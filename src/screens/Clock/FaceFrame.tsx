@@ -56,7 +56,7 @@ export function FaceFrame({
     <View style={styles.frame}>
       <Animated.View
         onLayout={({nativeEvent}) => setFaceHeight(nativeEvent.layout.height)}
-        style={[styles.frameContent, placement]}>
+        style={placement}>
         {children}
       </Animated.View>
     </View>

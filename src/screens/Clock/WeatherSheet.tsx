@@ -39,7 +39,9 @@ export function WeatherSheet({onClose}: {onClose(): void}) {
     <BottomSheet title={t('clock.weather.sheetTitle')} onClose={onClose}>
       <AppText style={styles.reason}>{t('clock.weather.reason')}</AppText>
       {isDenied && <Notice message={t('clock.weather.denied')} />}
+      {/* Outlined, because a filled button would light the room. */}
       <Button
+        variant="secondary"
         label={isDenied ? t('common.openSettings') : t('clock.weather.show')}
         onPress={isDenied ? openLocationSettings : requestLocation}
       />

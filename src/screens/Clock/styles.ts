@@ -8,7 +8,6 @@ export const HUE_TRACK_HEIGHT = 5;
 const SWATCH_SIZE = 28;
 const SWATCH_RING_SIZE = 38;
 
-// The face passes touches through to the screen-wide button behind it.
 export const styles = StyleSheet.create({
   screen: {flex: 1, overflow: 'hidden', backgroundColor: CLOCK_BACKGROUND},
   fill: {flex: 1},
@@ -18,25 +17,23 @@ export const styles = StyleSheet.create({
     justifyContent: 'center',
     pointerEvents: 'box-none',
   },
-  frameContent: {pointerEvents: 'box-none'},
-  face: {alignItems: 'center', rowGap: 34, pointerEvents: 'box-none'},
+  face: {alignItems: 'center', rowGap: 34},
   landscapeFace: {flexDirection: 'row'},
-  time: {alignItems: 'center', pointerEvents: 'none'},
+  time: {alignItems: 'center'},
   timeRow: {flexDirection: 'row', alignItems: 'baseline', gap: 4},
   date: {fontSize: 19},
-  details: {alignItems: 'center', gap: 18, pointerEvents: 'box-none'},
-  moon: {alignItems: 'center', gap: 10, pointerEvents: 'none'},
-  readings: {alignItems: 'center', pointerEvents: 'box-none'},
+  details: {alignItems: 'center', gap: 18},
+  moon: {alignItems: 'center', gap: 10},
+  readings: {alignItems: 'center'},
   readingRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
     columnGap: 32,
-    pointerEvents: 'none',
   },
   reading: {flexDirection: 'row', alignItems: 'center', gap: 8},
   readingText: {fontSize: 20, fontVariant: ['tabular-nums']},
-  note: {marginTop: 8, pointerEvents: 'none'},
+  note: {marginTop: 8},
   noteText: {fontSize: 14},
   credit: {minHeight: MIN_TOUCH_SIZE, paddingTop: 10},
   creditText: {fontSize: 11, textDecorationLine: 'underline'},
