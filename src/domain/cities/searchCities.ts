@@ -3,6 +3,8 @@ import {getCity, type City, type CityIndex} from './cityIndex';
 import {createAreaKey, createNameKey, splitWords} from './searchKeys';
 
 export const MAX_CITY_RESULTS = 10;
+/** The longest name has this many words. Each further word would cost a pass over the candidates. */
+const MAX_QUERY_WORDS = 8;
 
 function findRows(
   {nameKeys}: CityIndex,
@@ -57,7 +59,7 @@ function findPrefixRows(index: CityIndex, words: string[]): number[] {
 }
 
 function findMatches(index: CityIndex, text: string): City[] {
-  const words = splitWords(text);
+  const words = splitWords(text).slice(0, MAX_QUERY_WORDS);
   if (words.length === 0) {
     return [];
   }
