@@ -24,7 +24,7 @@ const LISBON_CARD = {
 async function searchPlace(page: Page, query: string) {
   await pressControl(page, 'Moon Postcard');
   await pressControl(page, /^Birth place/);
-  await page.getByLabel('Town or city', {exact: true}).fill(query);
+  await page.getByRole('dialog').getByLabel('Town or city').fill(query);
 }
 
 async function fillForm(page: Page, fields: Partial<typeof LISBON_CARD>) {
@@ -77,6 +77,7 @@ export const scenarios: Scenario[] = [
       await pressControl(page, 'Moon Postcard');
       await page.getByLabel('Caption (optional)').fill(`${LONGEST_CAPTION}!`);
       await pressControl(page, 'Generate');
+      await pressControl(page, 'Close');
     },
   },
   {name: 'postcard-place', setUp: page => searchPlace(page, '')},
@@ -132,6 +133,7 @@ export const scenarios: Scenario[] = [
     async setUp(page) {
       await openSavedPostcard(page);
       await pressControl(page, 'Delete');
+      await page.getByRole('dialog').waitFor();
     },
   },
 ];

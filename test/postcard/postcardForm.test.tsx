@@ -46,10 +46,12 @@ describe('the birth date', () => {
 });
 
 describe('the birth place', () => {
-  it('is required', async () => {
+  it('is asked for when Generate finds it missing', async () => {
     await openPostcard();
 
     await pressControl('Generate');
+    expect(screen.getByLabelText('Town or city')).toBeOnTheScreen();
+    await pressControl('Close');
 
     expect(screen.getByText('Choose a birth place first.')).toBeOnTheScreen();
     expect(queryCard()).not.toBeOnTheScreen();

@@ -1,6 +1,6 @@
 export const postcard = {
   title: 'Moon Postcard',
-  intro: 'See the moon on the day you were born.',
+  intro: 'The moon on the day you were born',
   birthDate: 'Birth date',
   birthPlace: 'Birth place',
   choosePlace: 'Choose a town or city',
@@ -37,7 +37,7 @@ export const postcard = {
   },
   location: {
     use: 'Use current location',
-    reason: 'Finds the nearest town, on this phone',
+    reason: 'Stays on this phone',
     finding: 'Finding you…',
     denied:
       'Location is off for Moonlull. Allow it in settings, or search by name.',

@@ -1,12 +1,11 @@
-import {memo} from 'react';
+import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import {
   PostcardLandscape,
   PostcardMoon,
   PostcardSky,
 } from '../../components/features/PostcardScene';
-import {useContentPadding} from '../../components/layout/useContentPadding';
 import {SceneCanvas} from '../../components/scenes/SceneCanvas';
 import {AppText} from '../../components/ui/AppText';
 import {createPostcardContent, type BirthPlace} from '../../domain/postcard';
@@ -14,9 +13,6 @@ import {useStyles} from './styles';
 
 const SCENE_HEIGHT = 260;
 const MOON = {y: 112, radius: 64};
-/** The picture takes the height that the rest of the form leaves. */
-const FORM_HEIGHT = 560;
-const MIN_HEIGHT = 96;
 const DEFAULT_PLACE = {name: '', lat: 0, lon: 0};
 
 interface FormHeroProps {
@@ -24,18 +20,22 @@ interface FormHeroProps {
   place: BirthPlace | null;
 }
 
-/** The moon for the form's current values, which follows the date picker. */
+/** The moon for the form's current values, in the height that the fields leave. */
 export const FormHero = memo(({birthDate, place}: FormHeroProps) => {
   const {t} = useTranslation();
   const styles = useStyles();
-  const windowSize = useWindowDimensions();
-  const width = windowSize.width - 2 * useContentPadding();
-  const height = Math.max(MIN_HEIGHT, windowSize.height - FORM_HEIGHT);
-  const scene = {width: (SCENE_HEIGHT * width) / height, height: SCENE_HEIGHT};
+  const [aspectRatio, setAspectRatio] = useState(1.25);
+  const scene = {width: SCENE_HEIGHT * aspectRatio, height: SCENE_HEIGHT};
   const content = createPostcardContent(birthDate, place ?? DEFAULT_PLACE, '');
   return (
     <>
-      <View style={[styles.hero, {height}]}>
+      <View
+        onLayout={({nativeEvent: {layout}}) => {
+          if (layout.height > 0) {
+            setAspectRatio(layout.width / layout.height);
+          }
+        }}
+        style={styles.hero}>
         <SceneCanvas {...scene}>
           <PostcardSky {...scene} content={content} />
           <PostcardMoon {...MOON} x={scene.width / 2} moon={content} />

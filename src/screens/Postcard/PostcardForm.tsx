@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, View} from 'react-native';
+import {View} from 'react-native';
 import {Screen} from '../../components/layout/Screen';
 import {AppText} from '../../components/ui/AppText';
 import {Button} from '../../components/ui/Button';
@@ -46,9 +46,10 @@ export function PostcardForm({cityList, onGenerate}: PostcardFormProps) {
   const isCaptionInvalid = isCaptionTooLong(caption);
 
   function generatePostcard() {
-    Keyboard.dismiss();
     setHasSubmitted(true);
-    if (place && !isCaptionInvalid) {
+    if (!place) {
+      setIsChoosingPlace(true);
+    } else if (!isCaptionInvalid) {
       onGenerate(createPostcardContent(birthDate, place, caption));
     }
   }

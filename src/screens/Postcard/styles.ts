@@ -13,6 +13,8 @@ const ROW = {
 export const useStyles = createThemedStyles(theme => ({
   fill: {flex: 1},
   hero: {
+    flexGrow: 1,
+    minHeight: 88,
     overflow: 'hidden',
     borderWidth: 1,
     borderColor: theme.cardBorder,

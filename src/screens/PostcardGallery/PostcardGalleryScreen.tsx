@@ -16,7 +16,7 @@ export function PostcardGalleryScreen({
 
   if (postcards.length > 0) {
     return (
-      <Screen title={title} isScrollable={false} hasStars>
+      <Screen title={title} isScrollable={false}>
         <PostcardGrid postcards={postcards} />
       </Screen>
     );

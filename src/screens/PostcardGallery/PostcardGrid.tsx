@@ -19,8 +19,8 @@ export function PostcardGrid({postcards}: {postcards: Postcard[]}) {
       data={postcards}
       numColumns={COLUMN_COUNT}
       initialNumToRender={4}
-      maxToRenderPerBatch={2}
-      windowSize={3}
+      maxToRenderPerBatch={4}
+      windowSize={5}
       renderItem={({item}) => (
         <PostcardTile postcard={item} width={tileWidth} />
       )}
