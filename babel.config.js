@@ -5,4 +5,6 @@ module.exports = {
     '@babel/plugin-transform-export-namespace-from',
     'react-native-worklets/plugin',
   ],
+  // Jest runs CommonJS, in which `import()` needs an experimental Node flag.
+  env: {test: {plugins: ['@babel/plugin-transform-dynamic-import']}},
 };

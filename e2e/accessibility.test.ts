@@ -4,13 +4,14 @@ import axe from 'axe-core';
 import {startPreview} from './preview';
 import {loadScenarios, openScenario} from './scenario';
 
-const AXE_OPTIONS = {
+const getAxeOptions = ({isDimmed}) => ({
   runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'],
   rules: {
     // A keyboard rule for browsers; a phone's screen reader scrolls without focus.
     'scrollable-region-focusable': {enabled: false},
+    'color-contrast': {enabled: !isDimmed},
   },
-};
+});
 
 let preview;
 before(async () => {
@@ -27,7 +28,7 @@ for (const scenario of loadScenarios()) {
 
       const {violations} = await page.evaluate(
         options => window.axe.run(options),
-        AXE_OPTIONS,
+        getAxeOptions(scenario),
       );
       await page.context().close();
 

@@ -14,6 +14,8 @@ export interface Scenario {
   options?: OpenOptions;
   /** The sizes to photograph, if not the three portrait ones. */
   sizes?: Array<keyof typeof PHONE_SIZES>;
+  /** Exempts the scenario from the contrast check, for text that the user has chosen to dim. */
+  isDimmed?: boolean;
   /** Takes the app from Home to the state. */
   setUp(page: Page): Promise<unknown>;
 }
@@ -43,6 +45,8 @@ export async function openScenario(
   const {page} = previewPage;
   await scenario.setUp(page);
   await page.mouse.move(0, 0);
+  // A sheet becomes a dialog only once its CSS fade, which takes real time, has ended.
+  await page.locator('[aria-modal]:not([role])').waitFor({state: 'detached'});
   await page.clock.runFor(ANIMATION_SETTLE_MS);
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 1000);
   return previewPage;

@@ -6,7 +6,7 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
-import {SheetHost} from './components/sheets/SheetHost';
+import {OpenSheetCountProvider} from './components/sheets/OpenSheetCount';
 import {ServicesContext} from './hooks/useServices';
 import {useAppSelector} from './hooks/useStore';
 import {i18n} from './i18n/i18n';
@@ -30,9 +30,9 @@ function ThemedApp() {
   return (
     <ThemeContext value={isDay ? DAY_THEME : NIGHT_THEME}>
       <ErrorBoundary>
-        <SheetHost>
+        <OpenSheetCountProvider>
           <AppNavigator />
-        </SheetHost>
+        </OpenSheetCountProvider>
       </ErrorBoundary>
     </ThemeContext>
   );

@@ -1,4 +1,4 @@
-import type {Coordinates} from '../../src/services/location';
+import type {Coordinates} from '../../src/domain/coordinates';
 import type {
   WeatherConditions,
   WeatherProvider,

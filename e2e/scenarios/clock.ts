@@ -78,6 +78,7 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'clock-dimmed',
+    isDimmed: true,
     options: createStoredClock({colorHex: '#FF5A4D', brightness: 10}),
     setUp: openControls,
   },

@@ -73,7 +73,7 @@ export function AppNavigator() {
         <Stack.Screen
           name="Clock"
           getComponent={() => ClockScreen}
-          options={FULL_SCREEN_OPTIONS}
+          options={{...FULL_SCREEN_OPTIONS, autoHideHomeIndicator: true}}
         />
         <Stack.Screen name="Breathe" getComponent={() => BreatheScreen} />
         <Stack.Screen name="Focus" getComponent={() => FocusScreen} />

@@ -1,7 +1,4 @@
-export interface Coordinates {
-  lat: number;
-  lon: number;
-}
+import type {Coordinates} from '../domain/coordinates';
 
 export interface Location {
   /** A coarse position. Requires the location permission; rejects without a fix. */

@@ -1,4 +1,4 @@
-import type {Coordinates} from './location';
+import type {Coordinates} from '../domain/coordinates';
 
 export interface WeatherConditions {
   tempC: number;

@@ -10,6 +10,7 @@ import {AppText} from '../ui/AppText';
 import {BackButton} from './BackButton';
 import {GradientBackground} from './GradientBackground';
 import {ScreenStatusBar} from './ScreenStatusBar';
+import {ScreenToastHost} from './ScreenToastHost';
 import {useContentPadding} from './useContentPadding';
 
 interface HeroScreenProps {
@@ -82,6 +83,7 @@ export function HeroScreen({
         </View>
       </ThemeContext>
       <MiniPlayer />
+      <ScreenToastHost />
     </View>
   );
 }

@@ -14,6 +14,7 @@ import {AppText} from '../ui/AppText';
 import {BackButton} from './BackButton';
 import {GradientBackground} from './GradientBackground';
 import {ScreenStatusBar} from './ScreenStatusBar';
+import {ScreenToastHost} from './ScreenToastHost';
 import {useContentPadding} from './useContentPadding';
 
 interface ScreenProps {
@@ -85,6 +86,7 @@ export function Screen({
           </View>
         )}
       </KeyboardAvoidingView>
+      <ScreenToastHost />
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import {useContext, useEffect, useRef, type ReactNode} from 'react';
+import {useEffect, useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import RawBottomSheet from 'react-native-raw-bottom-sheet';
@@ -13,7 +13,7 @@ import {AppText} from '../ui/AppText';
 import {FadeIn} from '../ui/FadeIn';
 import {IconButton} from '../ui/IconButton';
 import {ToastHost} from '../ui/ToastHost';
-import {SetOpenSheetCountContext} from './SheetHost';
+import {useRegisterOpenSheet} from './OpenSheetCount';
 
 interface BottomSheetProps {
   title: string;
@@ -43,7 +43,7 @@ export function BottomSheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isRinging = useAppSelector(selectIsRinging);
-  const setOpenSheetCount = useContext(SetOpenSheetCountContext);
+  useRegisterOpenSheet();
 
   // The library's drag handler keeps the props of its first render.
   const onCloseRef = useRef(onClose);
@@ -56,11 +56,6 @@ export function BottomSheet({
       onCloseRef.current();
     }
   }, [isRinging]);
-
-  useEffect(() => {
-    setOpenSheetCount?.(count => count + 1);
-    return () => setOpenSheetCount?.(count => count - 1);
-  }, [setOpenSheetCount]);
 
   return (
     <RawBottomSheet
@@ -111,7 +106,7 @@ export function BottomSheet({
 }
 
 const useStyles = createThemedStyles(theme => ({
-  scrim: {backgroundColor: 'rgba(3, 8, 20, 0.6)'},
+  scrim: {backgroundColor: 'rgba(0, 0, 0, 0.55)'},
   // The library animates a fixed height on the JS thread; this sheet fits its content instead.
   container: {
     height: 'auto',

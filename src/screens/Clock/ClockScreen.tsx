@@ -1,6 +1,7 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Linking, Pressable, StyleSheet, View} from 'react-native';
+import {ScreenToastHost} from '../../components/layout/ScreenToastHost';
 import {SleepTimerSheet} from '../../components/sheets/SleepTimerSheet';
 import {useIsScreenVisible} from '../../hooks/useIsScreenVisible';
 import {useKeepAwake} from '../../hooks/useKeepAwake';
@@ -80,6 +81,7 @@ export function ClockScreen() {
             onOpenSheet={setOpenSheet}
           />
         )}
+        <ScreenToastHost />
         {openSheet === 'timer' && <SleepTimerSheet onClose={closeSheet} />}
         {openSheet === 'weather' && <WeatherSheet onClose={closeSheet} />}
       </View>

@@ -9,6 +9,8 @@ import {
   Stars,
 } from '../../components/scenes/parts';
 import {SceneCanvas} from '../../components/scenes/SceneCanvas';
+import {useAppSelector} from '../../hooks/useStore';
+import {selectIsMoonMirrored} from '../../redux/selectors/clockSelectors';
 import {useTheme} from '../../theme/ThemeContext';
 
 // Wider than a phone, which crops the sides, so that landscape still shows the moon.
@@ -24,6 +26,7 @@ const NIGHT_COLORS = {
   pines: '#122241',
   moon: '#FDF3DC',
   maria: '#3A4470',
+  moonShadow: '#23396A',
 };
 
 const DAY_COLORS = {
@@ -33,10 +36,12 @@ const DAY_COLORS = {
   pines: '#6FA3AC',
   moon: '#FFFFFF',
   maria: '#6F9BCB',
+  moonShadow: '#9DBFE2',
 };
 
 export const HomeScene = memo(({moonAgeDays}: {moonAgeDays: number}) => {
   const {isDark} = useTheme();
+  const isMirrored = useAppSelector(selectIsMoonMirrored);
   const colors = isDark ? NIGHT_COLORS : DAY_COLORS;
   const ground = {width: WIDTH, bottom: HEIGHT, hillCount: 2.4};
   return (
@@ -54,6 +59,8 @@ export const HomeScene = memo(({moonAgeDays}: {moonAgeDays: number}) => {
         ageDays={moonAgeDays}
         color={colors.moon}
         mariaColor={colors.maria}
+        shadowColor={colors.moonShadow}
+        isMirrored={isMirrored}
         earthshine={isDark ? 0.1 : 0.2}
       />
       <Ridge
