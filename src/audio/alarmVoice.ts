@@ -3,7 +3,8 @@ import {getSound} from '../domain/catalogue';
 import {SECOND_MS} from '../domain/time';
 import type {AudioOutput} from '../services/audioOutput';
 import type {SoundCache} from './soundCache';
-import {DECLICK_SEC, startVoice, type Voice} from './voice';
+import {DECLICK_SEC} from './soundSource';
+import {startVoice, type Voice} from './voice';
 
 /** Catalogue sounds are mastered for sleep; at volume 100 an alarm peaks here instead. */
 const ALARM_PEAK_DBFS = -1;

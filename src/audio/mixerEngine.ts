@@ -3,7 +3,8 @@ import type {AudioOutput} from '../services/audioOutput';
 import {createGainStage} from './gainStage';
 import {createSleepFade, type SleepFadeEvents} from './sleepFade';
 import type {SoundCache} from './soundCache';
-import {DECLICK_SEC, startVoice, type Voice} from './voice';
+import {DECLICK_SEC} from './soundSource';
+import {startVoice, type Voice} from './voice';
 
 export interface MixerTarget {
   items: MixItem[];

@@ -8,6 +8,9 @@ const MEMORY_BUDGET_BYTES = 98_000_000;
 export interface SoundCache {
   /** Decodes `soundId` unless it is cached or already being decoded. */
   loadSound(soundId: string): Promise<DecodedSound>;
+  /** Decodes the first seconds of `soundId`. Intros are not cached. */
+  loadIntro(soundId: string): Promise<DecodedSound>;
+  isCached(soundId: string): boolean;
 }
 
 /** Keeps recently used sounds decoded, as far as the memory budget allows. */
@@ -27,7 +30,7 @@ export function createSoundCache(output: AudioOutput): SoundCache {
     }
   }
 
-  /** Declared outside `decodeSound`, so that the returned callback retains no evicted sound. */
+  /** Declared outside `countSources`, so that the returned callback retains no evicted sound. */
   function reserveSourceMemory(byteLength: number, onEnded: () => void) {
     sourceByteLength += byteLength;
     evictToBudget();
@@ -37,21 +40,30 @@ export function createSoundCache(output: AudioOutput): SoundCache {
     };
   }
 
-  async function decodeSound(soundId: string) {
-    const {byteLength, createSource} = await output.decodeSound(
-      getSound(soundId),
-    );
-    const decodedSound: DecodedSound = {
+  function countSources({
+    byteLength,
+    createSource,
+  }: DecodedSound): DecodedSound {
+    return {
       byteLength,
       createSource: onEnded =>
         createSource(reserveSourceMemory(byteLength, onEnded)),
     };
+  }
+
+  async function decodeSound(soundId: string) {
+    const decodedSound = countSources(
+      await output.decodeSound(getSound(soundId)),
+    );
     cachedSounds.set(soundId, decodedSound);
     evictToBudget();
     return decodedSound;
   }
 
   return {
+    isCached: soundId => cachedSounds.has(soundId),
+    loadIntro: soundId =>
+      output.decodeIntro(getSound(soundId)).then(countSources),
     loadSound(soundId) {
       const cachedSound = cachedSounds.get(soundId);
       if (cachedSound) {

@@ -1,20 +1,17 @@
-import {getSound, SOUND_SAMPLE_RATE} from '../domain/catalogue';
-import {SECOND_MS} from '../domain/time';
+import {noop} from 'lodash-es';
+import {getSound} from '../domain/catalogue';
 import type {
   AudioNode,
   AudioOutput,
-  BufferSourceNode,
   DecodedSound,
 } from '../services/audioOutput';
 import {createGainStage, type GainStage, type RampPoint} from './gainStage';
 import type {SoundCache} from './soundCache';
-
-/** Starts, stops and volume changes ramp over this long, so that none clicks. */
-export const DECLICK_SEC = 0.08;
+import {startSoundSource} from './soundSource';
 
 /** One looping sound, from the start of its decoding until it is stopped. */
 export interface Voice {
-  /** Before the sound has decoded, `points` are kept and count from its start. */
+  /** Before the sound has started, `points` are kept and count from its start. */
   scheduleRamps(points: RampPoint[]): void;
   stop(): void;
 }
@@ -29,38 +26,67 @@ interface VoiceOptions {
   onError(error: unknown): void;
 }
 
+/**
+ * A long loop takes hundreds of milliseconds to decode. Until it has, the voice
+ * plays the sound's short intro, and then crossfades to the loop at the same position.
+ */
 export function startVoice(options: VoiceOptions): Voice {
   const {output, soundCache, destination, soundId, onError} = options;
   const {context} = output;
   let initialPoints = options.points;
-  let nodes: {source: BufferSourceNode; stage: GainStage} | null = null;
-  let isStopped = false;
+  let phase: 'decoding' | 'intro' | 'loop' | 'stopped' = 'decoding';
+  let stage: GainStage | null = null;
+  let startTime = 0;
+  let sourceCount = 0;
+  let stopSource: () => void = noop;
 
-  function startSource(decodedSound: DecodedSound) {
-    if (isStopped) {
-      return;
+  function disconnectIfFinished() {
+    if (phase === 'stopped' && sourceCount === 0) {
+      stage?.node.disconnect();
     }
-    const {loopStartMs, loopEndMs} = getSound(soundId);
-    const biasSec = output.loopPointBiasFrames / SOUND_SAMPLE_RATE;
-    const stage = createGainStage(context, destination, 0);
-    const source = decodedSound.createSource(() => {
-      source.disconnect();
-      stage.node.disconnect();
-    });
-    source.loop = true;
-    source.loopStart = loopStartMs / SECOND_MS + biasSec;
-    source.loopEnd = loopEndMs / SECOND_MS + biasSec;
-    source.connect(stage.node);
-    stage.scheduleRamps(initialPoints);
-    source.start(context.currentTime, loopStartMs / SECOND_MS);
-    nodes = {source, stage};
   }
 
+  function switchSource(
+    decodedSound: DecodedSound,
+    nextPhase: 'intro' | 'loop',
+  ) {
+    if (phase === 'loop' || phase === 'stopped') {
+      return;
+    }
+    if (!stage) {
+      stage = createGainStage(context, destination, 0);
+      stage.scheduleRamps(initialPoints);
+      startTime = context.currentTime;
+    }
+    phase = nextPhase;
+    sourceCount += 1;
+    const stopPreviousSource = stopSource;
+    stopSource = startSoundSource(decodedSound, {
+      output,
+      destination: stage.node,
+      sound: getSound(soundId),
+      isLooping: nextPhase === 'loop',
+      positionSec: context.currentTime - startTime,
+      onEnded() {
+        sourceCount -= 1;
+        disconnectIfFinished();
+      },
+    });
+    stopPreviousSource();
+  }
+
+  if (!soundCache.isCached(soundId)) {
+    // Without its intro, the sound only starts later.
+    soundCache
+      .loadIntro(soundId)
+      .then(intro => switchSource(intro, 'intro'))
+      .catch(noop);
+  }
   soundCache
     .loadSound(soundId)
-    .then(startSource)
+    .then(loop => switchSource(loop, 'loop'))
     .catch(error => {
-      if (!isStopped) {
+      if (phase !== 'stopped') {
         onError(error);
       }
     });
@@ -68,13 +94,12 @@ export function startVoice(options: VoiceOptions): Voice {
   return {
     scheduleRamps(points) {
       initialPoints = points;
-      nodes?.stage.scheduleRamps(points);
+      stage?.scheduleRamps(points);
     },
     stop() {
-      isStopped = true;
-      nodes?.stage.scheduleRamps([{delaySec: DECLICK_SEC, gain: 0}]);
-      nodes?.source.stop(context.currentTime + DECLICK_SEC);
-      nodes = null;
+      phase = 'stopped';
+      stopSource();
+      disconnectIfFinished();
     },
   };
 }

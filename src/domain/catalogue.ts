@@ -44,6 +44,11 @@ export function getSound(soundId: string): Sound {
   return sound;
 }
 
+/** The file with the first seconds of `sound`, which decodes many times faster. */
+export function getIntroFile(sound: Pick<Sound, 'id'>): string {
+  return `${sound.id}_intro.mp3`;
+}
+
 export function getCategorySounds(categoryId: SoundCategoryId): Sound[] {
   return SOUNDS.filter(sound => sound.categoryId === categoryId);
 }

@@ -53,6 +53,8 @@ export interface AudioOutput {
    */
   readonly loopPointBiasFrames: number;
   decodeSound(sound: Sound): Promise<DecodedSound>;
+  /** Decodes the file that `getIntroFile` names. */
+  decodeIntro(sound: Sound): Promise<DecodedSound>;
   createSilentSource(onEnded: () => void): SourceNode;
   resume(): Promise<void>;
   /** On the phone this also ends every source; a silent one ends without calling `onEnded`. */

@@ -1,8 +1,14 @@
-import {SOUND_SAMPLE_RATE, type Sound} from '../../src/domain/catalogue';
+import {
+  getIntroFile,
+  SOUND_SAMPLE_RATE,
+  type Sound,
+} from '../../src/domain/catalogue';
 import type {AudioOutput} from '../../src/services/audioOutput';
 import {FakeAudioNode, FakeGainNode, FakeSourceNode} from './fakeAudioNodes';
 import {nativeTimers, type NativeTimeoutId} from './nativeTimers';
 
+/** An intro plays only when `decodeDelayMs` is longer than this. */
+const INTRO_DELAY_MS = 20;
 const STEREO_BYTES_PER_MS = (2 * 4 * SOUND_SAMPLE_RATE) / 1000;
 
 /** Records the audio graph against a clock that, like the phone's, stands still while suspended. */
@@ -34,11 +40,22 @@ export class FakeAudioOutput implements AudioOutput {
     return this.resumedAt !== null;
   }
 
-  async decodeSound(sound: Sound) {
+  decodeSound(sound: Sound) {
     this.decodedSoundIds.push(sound.id);
-    if (this.decodeDelayMs > 0) {
+    return this.decodeFile(sound, this.decodeDelayMs);
+  }
+
+  decodeIntro(sound: Sound) {
+    return this.decodeFile(
+      {...sound, assetFile: getIntroFile(sound), durationMs: 4000},
+      INTRO_DELAY_MS,
+    );
+  }
+
+  private async decodeFile(sound: Sound, delayMs: number) {
+    if (delayMs > 0) {
       await new Promise<void>(resolve =>
-        nativeTimers.setTimeout(resolve, this.decodeDelayMs),
+        nativeTimers.setTimeout(resolve, delayMs),
       );
     }
     if (this.failingSoundIds.has(sound.id)) {

@@ -70,8 +70,8 @@ describe('mixing', () => {
     await advanceTime(1000);
 
     expect(
-      services.audioOutput.soundSources.map(({sound}) => sound.id),
-    ).toEqual(['ocean_waves']);
+      services.audioOutput.soundSources.map(({sound}) => sound.assetFile),
+    ).toEqual(['ocean_waves_intro.mp3', 'ocean_waves.mp3']);
   });
 
   it('keeps the other sounds playing when one fails to load', async () => {

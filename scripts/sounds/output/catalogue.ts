@@ -1,7 +1,7 @@
 import {readFileSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {format, resolveConfig} from 'prettier';
-import type {Sound} from '../../../src/domain/catalogue';
+import {getIntroFile, type Sound} from '../../../src/domain/catalogue';
 import {SOUND_DEFINITIONS} from '../definitions';
 
 export const SOUNDS_DIRECTORY = 'src/assets/sounds';
@@ -18,9 +18,9 @@ async function writeFormatted(filepath: string, source: string): Promise<void> {
 }
 
 function createAssetModule(records: Sound[]): string {
-  const entries = records.map(
-    ({id, assetFile}) => `${id}: require('./${assetFile}'),`,
-  );
+  const entries = records
+    .flatMap(record => [record.assetFile, getIntroFile(record)])
+    .map(fileName => `'${fileName}': require('./${fileName}'),`);
   return [
     '// Written by `npm run generate:sounds`. Metro needs a static require per file.',
     'export const SOUND_ASSETS: Record<string, number> = {',

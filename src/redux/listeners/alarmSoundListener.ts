@@ -1,6 +1,7 @@
 import {getAlarmGain, startAlarmVoice} from '../../audio/alarmVoice';
 import type {SoundCache} from '../../audio/soundCache';
-import {DECLICK_SEC, type Voice} from '../../audio/voice';
+import {DECLICK_SEC} from '../../audio/soundSource';
+import type {Voice} from '../../audio/voice';
 import {getSound} from '../../domain/catalogue';
 import {MINUTE_MS, SECOND_MS} from '../../domain/time';
 import {t} from '../../i18n/i18n';

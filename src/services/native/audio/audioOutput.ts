@@ -1,5 +1,6 @@
 import {Platform} from 'react-native';
-import type {AudioOutput} from '../../audioOutput';
+import {getIntroFile} from '../../../domain/catalogue';
+import type {AudioOutput, DecodedSound} from '../../audioOutput';
 import {decodeSoundAsset} from './decodeSoundAsset';
 import {createGainNode, destinationNode} from './graphNodes';
 import {createOutputStream, type OutputStream} from './outputStream';
@@ -26,6 +27,15 @@ export function createAudioOutput(): AudioOutput {
     }
   }
 
+  async function decodeFile(fileName: string): Promise<DecodedSound> {
+    const buffer = await decodeSoundAsset(fileName);
+    const sampleCount = buffer.length * buffer.numberOfChannels;
+    return {
+      byteLength: sampleCount * Float32Array.BYTES_PER_ELEMENT,
+      createSource: onEnded => createBufferSource(getStream(), buffer, onEnded),
+    };
+  }
+
   return {
     context: {
       get currentTime() {
@@ -35,15 +45,8 @@ export function createAudioOutput(): AudioOutput {
       createGain: () => createGainNode(getStream),
     },
     loopPointBiasFrames: 0.5,
-    async decodeSound(sound) {
-      const buffer = await decodeSoundAsset(sound);
-      const sampleCount = buffer.length * buffer.numberOfChannels;
-      return {
-        byteLength: sampleCount * Float32Array.BYTES_PER_ELEMENT,
-        createSource: onEnded =>
-          createBufferSource(getStream(), buffer, onEnded),
-      };
-    },
+    decodeSound: sound => decodeFile(sound.assetFile),
+    decodeIntro: sound => decodeFile(getIntroFile(sound)),
     createSilentSource: onEnded => createSilentSource(getStream(), onEnded),
     async resume() {
       try {
