@@ -23,9 +23,18 @@ interface BottomSheetProps {
   headerAccessory?: ReactNode;
   /** Set while the sheet holds typed text, which a stray tap outside it must not discard. */
   isDismissLocked?: boolean;
+  /** False when `children` is a list that scrolls itself and applies `useSheetPadding`. */
+  isScrollable?: boolean;
 }
 
 const HANDLE_HEIGHT = 24;
+
+export function useSheetPadding() {
+  return {
+    paddingHorizontal: GUTTER,
+    paddingBottom: useSafeAreaInsets().bottom + GUTTER,
+  };
+}
 
 /**
  * A sheet that is open for as long as it is mounted, and closes when an alarm
@@ -37,11 +46,13 @@ export function BottomSheet({
   children,
   headerAccessory,
   isDismissLocked,
+  isScrollable = true,
 }: BottomSheetProps) {
   const {t} = useTranslation();
   const theme = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const padding = useSheetPadding();
   const isRinging = useAppSelector(selectIsRinging);
   useRegisterOpenSheet();
 
@@ -91,14 +102,15 @@ export function BottomSheet({
           {headerAccessory}
           <IconButton icon={X} label={t('common.close')} onPress={onClose} />
         </View>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[
-            styles.content,
-            {paddingBottom: insets.bottom + GUTTER},
-          ]}>
-          {children}
-        </ScrollView>
+        {isScrollable ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, padding]}>
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
         <ToastHost />
       </FadeIn>
     </RawBottomSheet>
@@ -143,5 +155,5 @@ const useStyles = createThemedStyles(theme => ({
     paddingBottom: GAP,
   },
   title: {flex: 1},
-  content: {gap: 16, paddingHorizontal: GUTTER},
+  content: {gap: 16},
 }));

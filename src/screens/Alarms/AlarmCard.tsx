@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {TimeNumerals} from '../../components/features/TimeNumerals';
@@ -51,7 +52,7 @@ function DayInitials({days}: {days: number[]}) {
   );
 }
 
-export function AlarmCard({alarm}: {alarm: Alarm}) {
+export const AlarmCard = memo(({alarm}: {alarm: Alarm}) => {
   const {id, hour, minute, days, label, enabled, snoozedUntil, missedAt} =
     alarm;
   const {t} = useTranslation();
@@ -126,4 +127,4 @@ export function AlarmCard({alarm}: {alarm: Alarm}) {
       )}
     </Card>
   );
-}
+});

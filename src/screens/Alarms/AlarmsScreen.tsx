@@ -1,8 +1,9 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {FlatList, View} from 'react-native';
 import {Screen} from '../../components/layout/Screen';
+import {useContentPadding} from '../../components/layout/useContentPadding';
 import {AppText} from '../../components/ui/AppText';
 import {Button} from '../../components/ui/Button';
 import {EmptyState} from '../../components/ui/EmptyState';
@@ -36,12 +37,42 @@ function NextAlarmSummary({alarms}: {alarms: Alarm[]}) {
   );
 }
 
+function SilentModeHint() {
+  const {t} = useTranslation();
+  // The system whose notification sounds cannot loop, iOS, also has no alarm channel.
+  const isMutedBySilentMode = !useServices().notifier.canLoopSound;
+  return isMutedBySilentMode ? (
+    <AppText variant="caption" isSecondary isCentered style={styles.hint}>
+      {t('alarm.silentModeHint')}
+    </AppText>
+  ) : null;
+}
+
+function AlarmList({alarms}: {alarms: Alarm[]}) {
+  const paddingHorizontal = useContentPadding();
+  return (
+    <FlatList
+      data={alarms}
+      initialNumToRender={6}
+      renderItem={({item}) => <AlarmCard alarm={item} />}
+      ListHeaderComponent={
+        <>
+          <NextAlarmSummary alarms={alarms} />
+          <AlarmWarnings />
+        </>
+      }
+      ListHeaderComponentStyle={styles.listHeader}
+      ListFooterComponent={SilentModeHint}
+      contentContainerStyle={[styles.list, {paddingHorizontal}]}
+    />
+  );
+}
+
 export function AlarmsScreen({navigation}: ScreenProps<'Alarms'>) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  // The system whose notification sounds cannot loop, iOS, also has no alarm channel.
-  const isMutedBySilentMode = !useServices().notifier.canLoopSound;
   const alarms = useAppSelector(selectAlarmsByTime);
+  const isEmpty = alarms.length === 0;
 
   function addAlarm() {
     if (dispatch(checkAlarmCapacity())) {
@@ -52,9 +83,10 @@ export function AlarmsScreen({navigation}: ScreenProps<'Alarms'>) {
   return (
     <Screen
       title={t('alarm.title')}
-      hasStars={alarms.length === 0}
+      hasStars={isEmpty}
+      isScrollable={isEmpty}
       footer={<Button label={t('alarm.add')} icon={Plus} onPress={addAlarm} />}>
-      {alarms.length === 0 ? (
+      {isEmpty ? (
         <EmptyState
           icon={AlarmClock}
           tint="amber"
@@ -62,18 +94,7 @@ export function AlarmsScreen({navigation}: ScreenProps<'Alarms'>) {
           message={t('alarm.emptyMessage')}
         />
       ) : (
-        <>
-          <NextAlarmSummary alarms={alarms} />
-          <AlarmWarnings />
-          {alarms.map(alarm => (
-            <AlarmCard key={alarm.id} alarm={alarm} />
-          ))}
-        </>
-      )}
-      {isMutedBySilentMode && (
-        <AppText variant="caption" isSecondary isCentered style={styles.hint}>
-          {t('alarm.silentModeHint')}
-        </AppText>
+        <AlarmList alarms={alarms} />
       )}
     </Screen>
   );

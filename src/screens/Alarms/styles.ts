@@ -2,6 +2,8 @@ import {StyleSheet} from 'react-native';
 import {GAP, GUTTER} from '../../theme/metrics';
 
 export const styles = StyleSheet.create({
+  list: {gap: GAP, paddingVertical: 8},
+  listHeader: {gap: GAP},
   summary: {gap: 2, marginTop: 8, marginBottom: GAP},
   hint: {marginTop: 4, paddingHorizontal: GAP, lineHeight: 19},
   card: {padding: 0},

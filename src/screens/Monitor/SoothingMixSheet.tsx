@@ -1,8 +1,11 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {FlatList, View} from 'react-native';
 import {MixBadges} from '../../components/features/MixBadges';
 import {SoundBadge} from '../../components/features/SoundBadge';
-import {BottomSheet} from '../../components/sheets/BottomSheet';
+import {
+  BottomSheet,
+  useSheetPadding,
+} from '../../components/sheets/BottomSheet';
 import {AppText} from '../../components/ui/AppText';
 import {Chip} from '../../components/ui/Chip';
 import {ChoiceRow} from '../../components/ui/ListRow';
@@ -40,12 +43,23 @@ export function SoothingMixSheet({onClose}: {onClose(): void}) {
   const dispatch = useAppDispatch();
   const mixes = useAppSelector(state => state.mixes.records);
   const soothingMixId = useAppSelector(state => state.monitor.soothingMixId);
+  const padding = useSheetPadding();
+  const hasStarterMix =
+    findMixByName(mixes, t('monitor.starterMixName')) !== undefined;
   return (
-    <BottomSheet title={t('monitor.soothingMix')} onClose={onClose}>
-      <View>
-        {mixes.map(({id, name, items}) => (
+    <BottomSheet
+      title={t('monitor.soothingMix')}
+      onClose={onClose}
+      isScrollable={false}>
+      <FlatList
+        data={mixes}
+        initialNumToRender={15}
+        contentContainerStyle={padding}
+        ListFooterComponent={
+          hasStarterMix ? null : <StarterMixOffer onCreate={onClose} />
+        }
+        renderItem={({item: {id, name, items}}) => (
           <ChoiceRow
-            key={id}
             label={name}
             leading={<SoundBadge soundId={items[0].soundId} size={40} />}
             isSelected={id === soothingMixId}
@@ -54,11 +68,8 @@ export function SoothingMixSheet({onClose}: {onClose(): void}) {
               onClose();
             }}
           />
-        ))}
-      </View>
-      {!findMixByName(mixes, t('monitor.starterMixName')) && (
-        <StarterMixOffer onCreate={onClose} />
-      )}
+        )}
+      />
     </BottomSheet>
   );
 }
