@@ -51,7 +51,7 @@ export function createTestServices({
     locale: {getPreferences: () => preferences},
     location: new FakeLocation(),
     network: new FakeNetwork(),
-    notifier: new FakeNotifier(permissions, platform === 'android'),
+    notifier: new FakeNotifier(permissions, platform),
     permissions,
     pickers: fakePickers,
     storage: new FakeStorage(),

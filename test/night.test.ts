@@ -1,4 +1,5 @@
 import {selectMonitorActivity} from '../src/redux/selectors/monitorSelectors';
+import {updateClockPrefs} from '../src/redux/slices/clockSlice';
 import {setTimer} from '../src/redux/slices/playerSlice';
 import {
   createStarterMix,
@@ -51,6 +52,7 @@ async function simulateEvening() {
     toggleMixItem('night_wind'),
     setTimer(30),
   );
+  await app.dispatch(updateClockPrefs({hasWeatherConsent: true}));
   await pressControl('Clock');
   await advanceTo('2027-01-14T23:32');
   recordCheckpoint('bedtime');

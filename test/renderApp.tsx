@@ -3,7 +3,7 @@ import {App} from '../src/App';
 import {createTestStore, restartStore} from './createTestStore';
 import {runAndSettle} from './testClock';
 
-export async function mountApp(app) {
+async function mountApp(app) {
   render(<App services={app.services} store={app.store} />);
   await runAndSettle();
   return app;
@@ -39,7 +39,7 @@ export function typeText(label, text) {
 
 export function dragSlider(name, value) {
   const [nativeSlider] = withinTopLayer()
-    .getByRole('slider', {name})
+    .getByRole('adjustable', {name})
     .findAll(node => node.props.onValueChange);
   return runAndSettle(() => nativeSlider.props.onValueChange(value));
 }

@@ -36,7 +36,7 @@ function getBrowserPreferences(): LocalePreferences {
 export function createPreviewServices() {
   const preferences = getBrowserPreferences();
   const permissions = new FakePermissions();
-  const notifier = new FakeNotifier(permissions, true);
+  const notifier = new FakeNotifier(permissions, 'android');
   playNotificationSounds(notifier);
 
   const appLifecycle = new FakeAppLifecycle(!document.hidden);

@@ -52,6 +52,7 @@ function createStoredClock(fields: Record<string, unknown>) {
     colorHex: '#FF9F5A',
     brightness: 80,
     showWeather: true,
+    hasWeatherConsent: true,
     weatherCache: null,
     lastWeatherAttemptAt: null,
     ...fields,

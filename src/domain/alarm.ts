@@ -36,6 +36,8 @@ export const alarmSchema = alarmSettingsSchema.extend({
   enabled: z.boolean(),
   /** Occurrences after this timestamp have not been answered. */
   armedAt: z.number(),
+  /** `getTimezoneOffset()` of `armedAt` when it was set, which reveals a change of time zone. */
+  armedOffsetMin: z.number(),
   snoozedUntil: z.number().nullable(),
   /** The latest occurrence, if it timed out unanswered. */
   missedAt: z.number().nullable(),
@@ -59,6 +61,6 @@ export interface Ringing {
   alarmId: string;
   dueAt: number;
   rampStartsAt: number;
-  /** Set when the ramp could not start, which makes the backup notification immediate. */
+  /** Set when the ramp could not start or was interrupted, which makes the backup notification immediate. */
   failedAt: number | null;
 }

@@ -26,15 +26,14 @@ const SERIES_CLIPS: AlarmClip[] = [
 ];
 const SERIES_INTERVAL_MS = 30 * SECOND_MS;
 
-/** The delay of a notification that is needed at once; only future times are scheduled. */
-const IMMEDIATE_DELAY_MS = 2 * SECOND_MS;
-
 /** The occurrences of one minute, which share one notification. */
 type Group = Occurrence & {alarmIds: string[]};
 
-export type AlarmPlanEntry = Group & {at: number} & (
-    {kind: 'alarm'; clip: AlarmClip} | {kind: 'ringing'} | {kind: 'missed'}
-  );
+export type AlarmPlanEntry = Group & {
+  at: number;
+  /** Marks the controls and the backup of the app's own ramp. */
+  isForRinging?: boolean;
+} & ({kind: 'alarm'; clip: AlarmClip} | {kind: 'ringing'} | {kind: 'missed'});
 
 interface PlanInput {
   alarms: Alarm[];
@@ -91,16 +90,17 @@ function planRinging(
   const backupAt =
     ringing.failedAt === null
       ? ringing.rampStartsAt + group.alarm.rampMin * MINUTE_MS
-      : Math.max(ringing.dueAt, ringing.failedAt + IMMEDIATE_DELAY_MS);
+      : Math.max(ringing.dueAt, ringing.failedAt);
   const backupClips = Array<AlarmClip>(
     canLoopSound ? 1 : SERIES_CLIPS.length,
   ).fill('full');
-  return [
-    {...group, kind: 'ringing', at: ringing.rampStartsAt + IMMEDIATE_DELAY_MS},
+  const entries: AlarmPlanEntry[] = [
+    {...group, kind: 'ringing', at: ringing.rampStartsAt},
     ...createSeries(group, backupAt, backupClips).filter(
       ({at}) => at < ringing.dueAt + RING_TIMEOUT_MS,
     ),
   ];
+  return entries.map(entry => ({...entry, isForRinging: true}));
 }
 
 /** Identifies an entry across plans, so that planning again replaces it. */

@@ -1,4 +1,4 @@
-import {sortBy} from 'lodash-es';
+import {findLast, sortBy} from 'lodash-es';
 import type {Alarm} from './alarm';
 import {MINUTE_MS, SECOND_MS} from './time';
 
@@ -96,17 +96,23 @@ export function getMinuteIndex(timestamp: number): number {
   return Math.floor(timestamp / MINUTE_MS);
 }
 
-/** Lists the occurrences that ring as one at `now`: all that are due, and any in the first one's minute. */
+/**
+ * Lists the occurrences that ring as one at `now`: all that are due, and any in
+ * the latest one's minute. The first is the one to sound. It is from that minute,
+ * so that a later alarm takes over from an unanswered one.
+ */
 export function listDueOccurrences(alarms: Alarm[], now: number): Occurrence[] {
   const occurrences = listNextOccurrences(alarms);
-  const isDue = ({dueAt}: Occurrence) => dueAt <= now + CLAIM_LEAD_MS;
-  const first = occurrences.find(isDue);
-  if (!first) {
+  const latestDue = findLast(
+    occurrences,
+    ({dueAt}) => dueAt <= now + CLAIM_LEAD_MS,
+  );
+  if (!latestDue) {
     return [];
   }
-  return occurrences.filter(
-    occurrence =>
-      isDue(occurrence) ||
-      getMinuteIndex(occurrence.dueAt) === getMinuteIndex(first.dueAt),
-  );
+  const minuteIndex = getMinuteIndex(latestDue.dueAt);
+  return [
+    ...occurrences.filter(({dueAt}) => getMinuteIndex(dueAt) === minuteIndex),
+    ...occurrences.filter(({dueAt}) => getMinuteIndex(dueAt) < minuteIndex),
+  ];
 }

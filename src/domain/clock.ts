@@ -22,6 +22,8 @@ export const clockPrefsSchema = z.object({
   /** The opacity of the clock face, in percent. */
   brightness: z.int().min(MIN_BRIGHTNESS).max(MAX_BRIGHTNESS),
   showWeather: z.boolean(),
+  /** The user has agreed to send coordinates. The location permission alone may be for a postcard. */
+  hasWeatherConsent: z.boolean(),
 });
 
 export type ClockPrefs = z.infer<typeof clockPrefsSchema>;

@@ -2,13 +2,13 @@ import {z} from 'zod';
 import {coordinatesSchema} from './coordinates';
 import {HOUR_MS, MINUTE_MS} from './time';
 
-export const WEATHER_ATTEMPT_INTERVAL_MS = 30 * MINUTE_MS;
+const WEATHER_ATTEMPT_INTERVAL_MS = 30 * MINUTE_MS;
 export const WEATHER_CACHE_LIFETIME_MS = 3 * HOUR_MS;
 
 /** Celsius, with a margin around the coldest and hottest air on record. */
 export const temperatureSchema = z.number().min(-100).max(70);
 
-export const WEATHER_ICON_CODES = [
+const WEATHER_ICON_CODES = [
   'clearDay',
   'clearNight',
   'partlyCloudyDay',

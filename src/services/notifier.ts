@@ -30,7 +30,9 @@ export type NotificationEvent =
 export interface Notifier {
   /** True on Android. iOS plays a notification sound once, for at most 30 s. */
   readonly canLoopSound: boolean;
-  /** Replaces any pending notification with the same `payload.id`. */
+  /** True on iOS. Android's alarm channels sound in silent mode. */
+  readonly isMutedBySilentMode: boolean;
+  /** Replaces any pending notification with the same `payload.id`. A past `at` delivers it at once. */
   scheduleNotification(at: number, payload: NotificationPayload): Promise<void>;
   /** Cancels the notification, whether pending or delivered. */
   cancelNotification(id: string): Promise<void>;

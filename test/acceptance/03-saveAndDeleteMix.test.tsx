@@ -33,10 +33,10 @@ it('keeps a saved mix and its volumes across a restart', async () => {
   await pressControl(/Custom Mixer/);
 
   expect(
-    screen.getByRole('slider', {name: 'Gentle rain volume'}),
+    screen.getByRole('adjustable', {name: 'Gentle rain volume'}),
   ).toHaveAccessibilityValue({now: 40});
   expect(
-    screen.getByRole('slider', {name: 'Night wind volume'}),
+    screen.getByRole('adjustable', {name: 'Night wind volume'}),
   ).toHaveAccessibilityValue({now: 80});
 });
 

@@ -175,6 +175,21 @@ it('follows a change of time zone in the background', async () => {
   );
 });
 
+it('keeps tomorrow’s one-time alarm after a flight west', async () => {
+  const {alarmDevice, notifier} = await createStoreWithAlarm(
+    {days: []},
+    {startTime: '2027-01-14T09:00'},
+  );
+  await advanceTo('2027-01-14T18:00');
+
+  globalThis.setTimeZone('America/New_York');
+  await alarmDevice.emitTimeChange();
+
+  expect(getPendingTimes(notifier)).toEqual([
+    toTimestamp('2027-01-15T06:30-05:00'),
+  ]);
+});
+
 it('skips no occurrence after the phone’s clock is set back', async () => {
   const {alarmDevice, notifier} = await createStoreWithAlarm(
     {},
@@ -198,11 +213,12 @@ it('schedules again at launch when the OS has lost the notifications', async () 
   expect(getPendingTimes(notifier)[0]).toBe(FRIDAY_ALARM);
 });
 
-it('keeps the notifications when the stored alarms cannot be read', async () => {
+it('keeps the notifications of alarms that cannot be read, also when another is added', async () => {
   const {services, notifier, storage} = await createStoreWithAlarm();
   storage.canRead = false;
+  const {dispatch} = await restartStore(services);
 
-  await restartStore(services);
+  await dispatch(createAlarmAction({id: 'late', hour: 9}));
 
   expect(getPendingTimes(notifier)[0]).toBe(FRIDAY_ALARM);
 });
@@ -223,7 +239,9 @@ it('refuses a 21st alarm', async () => {
   const {dispatch, store, getAlarms} = await createStoreWithAlarm();
 
   await dispatch(
-    ...Array.from({length: 20}, () => saveAlarm(DEFAULT_ALARM_SETTINGS)),
+    ...Array.from({length: 20}, (_, index) =>
+      saveAlarm(DEFAULT_ALARM_SETTINGS, `${index}`),
+    ),
   );
 
   expect(getAlarms().records).toHaveLength(20);

@@ -1,8 +1,8 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {playSound} from '../../src/redux/thunks/playerThunks';
 import {turnScreenOff, turnScreenOn} from '../createTestStore';
 import {pressControl, renderApp, restartApp, typeText} from '../renderApp';
-import {advanceTime, advanceTo} from '../testClock';
+import {advanceTime, advanceTo, runAndSettle} from '../testClock';
 import {createAlarmAction} from './alarmHelpers';
 
 async function openAlarmList(options) {
@@ -96,6 +96,16 @@ describe('the editor', () => {
       soundId: 'music_box',
       label: 'Gym day',
     });
+  });
+
+  it('creates one alarm for a double tap on Save', async () => {
+    const {store} = await openAlarmList();
+    await pressControl('Add alarm');
+    const saveButton = screen.getByRole('button', {name: 'Save'});
+
+    await runAndSettle(() => [1, 2].forEach(() => fireEvent.press(saveButton)));
+
+    expect(store.getState().alarms.records).toHaveLength(2);
   });
 
   it('refuses a 21-character label', async () => {

@@ -58,6 +58,7 @@ it('runs the chosen number of cycles', async () => {
 
 it('keeps the chosen number of cycles for another session', async () => {
   await completeOneCycleSession();
+  await advanceTime(1000);
 
   await pressControl('Go again');
   await pressControl('Start');
@@ -119,6 +120,10 @@ it('announces each phase and the result to screen readers', async () => {
   await completeOneCycleSession();
 
   expect(announce.mock.calls.flat()).toEqual([
+    // The stepper, on the way down to one cycle.
+    '3',
+    '2',
+    '1',
     'Breathe in',
     'Hold',
     'Breathe out',
@@ -129,10 +134,20 @@ it('announces each phase and the result to screen readers', async () => {
 it('keeps the screen awake only during a session', async () => {
   const {display} = await startSession();
   expect(display.isAwake).toBe(true);
+  await advanceTime(1000);
 
   await pressControl('End session');
 
   expect(display.isAwake).toBe(false);
+});
+
+it('keeps running after a double tap on Start', async () => {
+  await startSession();
+  await advanceTime(150);
+
+  await pressControl('End session');
+
+  expect(screen.getByText('Cycle 1 of 4')).toBeOnTheScreen();
 });
 
 it('counts only whole cycles when ended early', async () => {
@@ -146,6 +161,7 @@ it('counts only whole cycles when ended early', async () => {
 
 it('returns to ready when ended within the first cycle', async () => {
   await startSession();
+  await advanceTime(1000);
 
   await pressControl('End session');
 

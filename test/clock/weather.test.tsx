@@ -51,6 +51,13 @@ describe('a reading', () => {
 });
 
 describe('requests', () => {
+  it('wait for consent even when location is already granted', async () => {
+    const {services} = await renderApp({permissions: {location: 'granted'}});
+
+    await pressControl('Clock');
+
+    expect(services.weatherProvider.requests).toEqual([]);
+  });
   it('hold coordinates rounded to 2 decimals', async () => {
     const {services} = await openClock();
 

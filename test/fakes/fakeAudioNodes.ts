@@ -15,7 +15,7 @@ export type AutomationCall =
   | {method: 'cancelAndHoldAtTime'; time: number};
 
 /** Records its automation, and evaluates it by the Web Audio rules. */
-export class FakeAudioParam implements AudioParam {
+class FakeAudioParam implements AudioParam {
   value = 1;
   readonly calls: AutomationCall[] = [];
   private events: Array<{isRamp: boolean; value: number; time: number}> = [];

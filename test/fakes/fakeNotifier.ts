@@ -15,7 +15,10 @@ export interface FakeNotification {
 export class FakeNotifier implements Notifier {
   /** Every notification that has been delivered, including ones since removed. */
   readonly deliveryLog: FakeNotification[] = [];
+  readonly canLoopSound: boolean;
+  readonly isMutedBySilentMode: boolean;
   canSchedule = true;
+  listDelayMs = 0;
   private readonly changeHandlers: Array<() => void> = [];
   private readonly pending = new Map<string, FakeNotification>();
   private readonly visible = new Map<string, FakeNotification>();
@@ -24,8 +27,11 @@ export class FakeNotifier implements Notifier {
 
   constructor(
     private readonly permissions: FakePermissions,
-    readonly canLoopSound: boolean,
-  ) {}
+    platform: string,
+  ) {
+    this.canLoopSound = platform === 'android';
+    this.isMutedBySilentMode = platform === 'ios';
+  }
 
   async scheduleNotification(at: number, payload: NotificationPayload) {
     if (!this.canSchedule) {
@@ -43,6 +49,11 @@ export class FakeNotifier implements Notifier {
   }
 
   async listNotificationIds() {
+    if (this.listDelayMs > 0) {
+      await new Promise<void>(resolve =>
+        nativeTimers.setTimeout(resolve, this.listDelayMs),
+      );
+    }
     return [...new Set([...this.pending.keys(), ...this.visible.keys()])];
   }
 
@@ -104,12 +115,15 @@ export class FakeNotifier implements Notifier {
     nativeTimers.clearTimeout(this.deliveryTimeoutId);
     const next = this.getPending().at(0);
     if (next) {
-      this.deliveryTimeoutId = nativeTimers.setTimeout(() => {
-        if (this.pending.has(next.payload.id)) {
-          this.fireNotification(next.payload.id);
-        }
-        this.scheduleNextDelivery();
-      }, next.at - Date.now());
+      this.deliveryTimeoutId = nativeTimers.setTimeout(
+        () => {
+          if (this.pending.has(next.payload.id)) {
+            this.fireNotification(next.payload.id);
+          }
+          this.scheduleNextDelivery();
+        },
+        Math.max(0, next.at - Date.now()),
+      );
     }
   }
 }

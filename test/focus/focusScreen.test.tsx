@@ -127,7 +127,7 @@ describe('the settings sheet', () => {
     await pressControl('Focus settings');
 
     expect(
-      withinTopLayer().getByRole('slider', {name}),
+      withinTopLayer().getByRole('adjustable', {name}),
     ).toHaveAccessibilityValue({min: 1, max});
   });
 

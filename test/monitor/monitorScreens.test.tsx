@@ -4,6 +4,7 @@ import {
   createStarterMix,
   startMonitor,
 } from '../../src/redux/thunks/monitorThunks';
+import {turnScreenOff, turnScreenOn} from '../createTestStore';
 import {pressControl, renderApp, restartApp} from '../renderApp';
 import {advanceTime} from '../testClock';
 import {hearCry, SOOTHING_SOUND_IDS} from './monitorHelpers';
@@ -33,6 +34,40 @@ it('remembers a refusal that Android’s check does not report', async () => {
 
   expect(screen.getByText('The microphone is off')).toBeOnTheScreen();
 });
+
+it('prompts again, instead of opening the settings, when the OS allows it', async () => {
+  const {services} = await renderApp();
+  services.permissions.promptAnswer = 'denied';
+  await pressControl('Baby Monitor');
+  await pressControl('Allow microphone');
+  await turnScreenOff(services);
+  services.permissions.statuses.microphone = 'undetermined';
+  services.permissions.promptAnswer = 'granted';
+  await turnScreenOn(services);
+
+  await pressControl('Open settings');
+
+  expect(
+    screen.getByRole('button', {name: 'Start listening'}),
+  ).toBeOnTheScreen();
+});
+
+it.each([
+  [300, 'starting'],
+  [2000, 'off'],
+])(
+  'treats a press of Stop %d ms after Start as leaving it %s',
+  async (delayMs, expectedStatus) => {
+    const {store} = await openMonitor();
+    await pressControl('Use this mix');
+    await pressControl('Start listening');
+    await advanceTime(delayMs);
+
+    await pressControl('Stop listening');
+
+    expect(store.getState().monitor.status).toBe(expectedStatus);
+  },
+);
 
 it('plays the mix to check its level', async () => {
   const {services} = await openMonitor();

@@ -8,6 +8,8 @@ import {
   setMasterVolume,
   setTimer,
 } from '../../src/redux/slices/playerSlice';
+import {answerAlarm} from '../../src/redux/thunks/alarmThunks';
+import {startSoothing} from '../../src/redux/thunks/monitorThunks';
 import {playSound, toggleMixItem} from '../../src/redux/thunks/playerThunks';
 import {createAlarmAction} from '../alarm/alarmHelpers';
 import {turnScreenOff} from '../createTestStore';
@@ -161,6 +163,48 @@ it('stops listening and clears the choice when the soothing mix is deleted', asy
     null,
     null,
   ]);
+});
+
+it('raises the volume of a mix that is already playing too quietly', async () => {
+  const {dispatch, microphone, getState} = await createListeningStore();
+  await dispatch(startSoothing(), setMasterVolume(0));
+
+  await hearCry(microphone);
+
+  expect(getState().player.masterVolume).toBe(50);
+});
+
+it('tries again during the episode when the audio failed to start', async () => {
+  const {microphone, audioOutput, getState} = await createListeningStore();
+  audioOutput.canResume = false;
+  await hearCry(microphone);
+
+  audioOutput.canResume = true;
+  await hearCry(microphone);
+
+  expect(getState().player.status).toBe('playing');
+});
+
+it('leaves no timer for the parent’s own sound after a level check', async () => {
+  const {dispatch, getState} = await createListeningStore();
+  await dispatch(startSoothing(), pausePlayback());
+
+  await dispatch(playSound('gentle_rain'));
+
+  expect(getState().player.timer).toBeNull();
+});
+
+it('listens again after an alarm whose backup notification kept the audio focus', async () => {
+  const {dispatch, audioSession, microphone, getState} =
+    await createListeningStore({startTime: '2027-01-15T06:29:50'});
+  await dispatch(createAlarmAction({rampMin: 1}));
+  await advanceTo('2027-01-15T06:31');
+  audioSession.emitInterruption('began');
+  await dispatch(answerAlarm('stop'));
+
+  await hearCry(microphone);
+
+  expect(listActions(getState())).toEqual(['soothed']);
 });
 
 it('keeps the newest 500 events', async () => {

@@ -191,3 +191,14 @@ describe('artwork', () => {
     );
   });
 });
+
+it('declares a scene delegate that exists, as the iOS 27 SDK requires', () => {
+  const [configuration] =
+    info.UIApplicationSceneManifest.UISceneConfigurations
+      .UIWindowSceneSessionRoleApplication;
+  const className = configuration.UISceneDelegateClassName.split('.').at(-1);
+
+  expect(readText(`${APP}/AppDelegate.swift`)).toContain(
+    `class ${className}: UIResponder, UIWindowSceneDelegate`,
+  );
+});

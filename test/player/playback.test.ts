@@ -180,6 +180,20 @@ describe('interruptions', () => {
     expect(getStatus()).toBe('paused');
   });
 
+  it('restarts the audio clock after a call during which Play failed', async () => {
+    const {dispatch, audioSession, audioOutput} = await playRain();
+    audioSession.emitInterruption('began');
+    await audioOutput.suspend();
+    audioOutput.canResume = false;
+    await dispatch(resumePlayback());
+
+    audioOutput.canResume = true;
+    audioSession.emitInterruption('ended');
+    await advanceTime(100);
+
+    expect(audioOutput.isRunning).toBe(true);
+  });
+
   it('pauses and says so when the audio cannot start', async () => {
     const {dispatch, store, services} = await createTestStore();
     services.audioOutput.canResume = false;

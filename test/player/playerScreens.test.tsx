@@ -149,7 +149,7 @@ it('removes a sound when its "In mix" button is pressed', async () => {
 it('lets a screen reader adjust a volume', async () => {
   await renderWithUnsavedMix();
   await pressControl(/Custom Mixer/);
-  const slider = screen.getByRole('slider', {name: 'Night wind volume'});
+  const slider = screen.getByRole('adjustable', {name: 'Night wind volume'});
 
   fireEvent(slider, 'accessibilityAction', {
     nativeEvent: {actionName: 'decrement'},

@@ -128,6 +128,15 @@ it('plays at the normal level after it has expired', async () => {
 });
 
 describe('the default timer', () => {
+  it('replaces what was left of a timer paused the night before', async () => {
+    const {dispatch, getPlayer} = await playToMidFade();
+    await dispatch(setDefaultTimer(30), pausePlayback());
+    await advanceTime(23 * 3_600_000);
+
+    await dispatch(playSound('night_wind'));
+
+    expect(getPlayer().timer.endsAt - Date.now()).toBe(30 * 60_000);
+  });
   it('applies when playback starts from idle', async () => {
     const {dispatch, store} = await createTestStore();
 

@@ -77,8 +77,10 @@ const useStyles = createThemedStyles(theme => ({
   card: {overflow: 'hidden', borderRadius: RADII.tile},
   border: {
     position: 'absolute',
-    width: '100%',
-    height: '100%',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: 0,
     borderWidth: 1,
     borderColor: theme.outline,
     borderRadius: RADII.tile,

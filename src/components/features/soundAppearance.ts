@@ -7,7 +7,9 @@ import Bell from 'lucide-react-native/icons/bell';
 import Bird from 'lucide-react-native/icons/bird';
 import CarFront from 'lucide-react-native/icons/car-front';
 import Cat from 'lucide-react-native/icons/cat';
+import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import ChartNoAxesColumnDecreasing from 'lucide-react-native/icons/chart-no-axes-column-decreasing';
+import ChartNoAxesColumnIncreasing from 'lucide-react-native/icons/chart-no-axes-column-increasing';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import CloudDrizzle from 'lucide-react-native/icons/cloud-drizzle';
 import CloudLightning from 'lucide-react-native/icons/cloud-lightning';
@@ -22,13 +24,11 @@ import Flower2 from 'lucide-react-native/icons/flower-2';
 import Headphones from 'lucide-react-native/icons/headphones';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import MoonStar from 'lucide-react-native/icons/moon-star';
+import Mountain from 'lucide-react-native/icons/mountain';
 import Music from 'lucide-react-native/icons/music';
 import Music2 from 'lucide-react-native/icons/music-2';
 import Plane from 'lucide-react-native/icons/plane';
 import Radio from 'lucide-react-native/icons/radio';
-import SignalHigh from 'lucide-react-native/icons/signal-high';
-import Signal from 'lucide-react-native/icons/signal';
-import SignalMedium from 'lucide-react-native/icons/signal-medium';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import SunDim from 'lucide-react-native/icons/sun-dim';
 import TrainFront from 'lucide-react-native/icons/train-front';
@@ -59,10 +59,10 @@ export const SOUND_APPEARANCES: Record<
   pure_tone_528: {icon: SunDim, tint: 'amber'},
   music_box: {icon: Music, tint: 'cream'},
   pink_noise: {icon: Activity, tint: 'rose'},
-  brown_noise: {icon: ChartNoAxesColumnDecreasing, tint: 'amber'},
-  masking_4khz: {icon: SignalMedium, tint: 'mint'},
-  masking_6khz: {icon: SignalHigh, tint: 'blue'},
-  masking_8khz: {icon: Signal, tint: 'lilac'},
+  brown_noise: {icon: Mountain, tint: 'amber'},
+  masking_4khz: {icon: ChartNoAxesColumnDecreasing, tint: 'mint'},
+  masking_6khz: {icon: ChartNoAxesColumn, tint: 'blue'},
+  masking_8khz: {icon: ChartNoAxesColumnIncreasing, tint: 'lilac'},
   white_noise: {icon: AudioLines, tint: 'cream'},
   desk_fan: {icon: Fan, tint: 'mint'},
   steady_drone: {icon: Radio, tint: 'amber'},

@@ -43,6 +43,8 @@ export function HeroScreen({
     <View style={styles.screen}>
       <GradientBackground colors={theme.backgroundGradient} />
       <ScrollView
+        // A sheet opened from the content is a React descendant, whose taps this would capture.
+        keyboardShouldPersistTaps="handled"
         overScrollMode="never"
         bounces={false}
         scrollEventThrottle={32}

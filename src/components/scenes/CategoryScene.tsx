@@ -13,7 +13,7 @@ interface CategorySceneProps {
 }
 
 const HEADER_HEIGHT = 126;
-const SCRIM_TOP = 78;
+const SCRIM_HEIGHT = 72;
 const SCRIM_COLORS = ['#0A1228', '#0A1228', '#0A1228'];
 
 export const CategoryScene = memo(
@@ -28,11 +28,11 @@ export const CategoryScene = memo(
         <Scene />
         {variant !== 'thumbnail' && (
           <GradientRect
-            y={SCRIM_TOP}
+            y={height - SCRIM_HEIGHT}
             width={SCENE_WIDTH}
-            height={height - SCRIM_TOP}
+            height={SCRIM_HEIGHT}
             colors={SCRIM_COLORS}
-            opacities={[0, 0.45, isFading ? 0.3 : 0.6]}
+            opacities={[0, 0.46, 0.6]}
           />
         )}
       </SceneCanvas>

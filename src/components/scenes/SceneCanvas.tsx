@@ -8,7 +8,6 @@ interface SceneCanvasProps {
   height: number;
   /** The scene fades to transparent from this y to its bottom edge. */
   fadeStartY?: number;
-
   children: ReactNode;
 }
 
@@ -17,7 +16,6 @@ export function SceneCanvas({
   width,
   height,
   fadeStartY,
-
   children,
 }: SceneCanvasProps) {
   const maskId = useId();

@@ -25,7 +25,7 @@ interface GradientProps {
   opacities?: number[];
 }
 
-export function VerticalGradient({
+function VerticalGradient({
   id,
   colors,
   opacities,

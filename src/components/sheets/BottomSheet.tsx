@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import {useEffect, useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import RawBottomSheet from 'react-native-raw-bottom-sheet';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useAppSelector} from '../../hooks/useStore';
@@ -88,6 +88,13 @@ export function BottomSheet({
         container: styles.container,
         draggableIcon: styles.dragArea,
       }}>
+      {/* The library's mask lies only above the sheet; in landscape there is room beside it too. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={isDismissLocked ? undefined : onClose}
+        style={styles.sideMask}
+      />
       <FadeIn offsetY={80} style={styles.sheet} onAccessibilityEscape={onClose}>
         <GradientBackground colors={theme.sheetGradient} />
         <View style={styles.handle} />
@@ -111,7 +118,7 @@ export function BottomSheet({
         ) : (
           children
         )}
-        <ToastHost />
+        <ToastHost edge="top" />
       </FadeIn>
     </RawBottomSheet>
   );
@@ -123,15 +130,24 @@ const useStyles = createThemedStyles(theme => ({
   container: {
     height: 'auto',
     flexShrink: 1,
-    maxWidth: 560,
-    alignSelf: 'center',
     backgroundColor: 'transparent',
   },
   dragArea: {height: HANDLE_HEIGHT, margin: 0, opacity: 0},
+  sideMask: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    zIndex: -2,
+  },
   sheet: {
     // Slides under the library's drag area, so that the gradient fills it.
     marginTop: -HANDLE_HEIGHT,
     zIndex: -1,
+    width: '100%',
+    maxWidth: 560,
+    alignSelf: 'center',
     flexShrink: 1,
     overflow: 'hidden',
     borderTopLeftRadius: RADII.sheet,
@@ -154,6 +170,6 @@ const useStyles = createThemedStyles(theme => ({
     paddingHorizontal: GUTTER,
     paddingBottom: GAP,
   },
-  title: {flex: 1},
+  title: {flex: 1, minWidth: 0},
   content: {gap: 16},
 }));

@@ -8,7 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 interface FadeInProps extends ViewProps {
-  /** How far below its place the view starts. */
+  /** How far below its position the view starts. */
   offsetY?: number;
 }
 

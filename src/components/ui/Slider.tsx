@@ -44,7 +44,8 @@ export function Slider({
   return (
     <View
       accessible
-      role="slider"
+      // iOS gives the adjustable trait for this, and not for role="slider".
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuemin={min}
       aria-valuemax={max}

@@ -2,6 +2,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
 
@@ -26,6 +27,7 @@ export function Stepper({
   onChange,
 }: StepperProps) {
   const {t} = useTranslation();
+  useAnnouncement(valueText);
   return (
     <View style={styles.stepper}>
       <IconButton
@@ -37,7 +39,7 @@ export function Stepper({
       <AppText
         variant="label"
         isCentered
-        aria-live="polite"
+
         style={styles.value}>
         {valueText}
       </AppText>

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {TextInput, View, type TextInputProps} from 'react-native';
 import {countCharacters} from '../../domain/text';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {BUTTON_HEIGHT, RADII, TEXT_VARIANTS} from '../../theme/metrics';
 import {
   applyOpacity,
@@ -32,6 +33,7 @@ export function TextField({
   const theme = useTheme();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <View style={styles.labelRow}>
@@ -51,7 +53,7 @@ export function TextField({
       {error ? (
         <AppText
           role="alert"
-          aria-live="polite"
+
           variant="chip"
           color={theme.destructive}>
           {error}

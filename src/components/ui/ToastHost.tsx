@@ -16,7 +16,8 @@ const UNDO_DURATION_MS = 8000;
 /** Clears the mini player and a screen's footer. */
 const BOTTOM_OFFSET = 96;
 
-export function ToastHost() {
+/** A sheet shows toasts at its `top`, away from its fields. */
+export function ToastHost({edge = 'bottom'}: {edge?: 'top' | 'bottom'}) {
   const {t} = useTranslation();
   const theme = useTheme();
   const styles = useStyles();
@@ -44,7 +45,13 @@ export function ToastHost() {
   }
   const {undoSelection} = toast;
   return (
-    <View style={[styles.host, {bottom: insets.bottom + BOTTOM_OFFSET}]}>
+    <View
+      style={[
+        styles.host,
+        edge === 'top'
+          ? {top: GUTTER}
+          : {bottom: insets.bottom + BOTTOM_OFFSET},
+      ]}>
       <FadeIn
         key={toast.id}
         offsetY={12}
@@ -90,7 +97,7 @@ const useStyles = createThemedStyles(theme => ({
     boxShadow: '0 6px 20px rgba(0, 10, 25, 0.25)',
   },
   passive: {pointerEvents: 'none'},
-  message: {flexShrink: 1, paddingVertical: 13, fontSize: 15},
+  message: {flexShrink: 1, minWidth: 0, paddingVertical: 13, fontSize: 15},
   undo: {
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,

@@ -16,7 +16,7 @@ export const alarm = {
     'You can keep up to {{count}} alarms. Delete one to add another.',
   scheduleFailed: 'Your alarms couldn’t be scheduled. Please reopen Moonlull.',
   silentModeHint:
-    'Silent mode mutes the alarm unless the Clock is open or sounds were playing that night.',
+    'Silent mode mutes the alarm, unless the Clock is open or the last sound you play that night is from Moonlull.',
   standingBy: 'Your alarm is set',
   once: 'Once',
   daysPerWeek_one: '{{count}} day a week',
@@ -30,6 +30,7 @@ export const alarm = {
     'Friday',
     'Saturday',
   ],
+  weekdayAbbreviations: ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'],
   weekdayInitials: ['S', 'M', 'T', 'W', 'T', 'F', 'S'],
   snoozedUntil: 'Snoozed until {{time}}',
   cancelSnooze: 'Cancel snooze',

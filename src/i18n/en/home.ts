@@ -33,7 +33,7 @@ export const categories = {
   },
   zenMindfulness: {
     name: 'Zen & Mindfulness',
-    description: 'Bowls and mantras for meditation or yoga',
+    description: 'Bowls and mantras for meditation',
   },
   travelMode: {
     name: 'Travel Mode',
@@ -41,6 +41,6 @@ export const categories = {
   },
   petCalming: {
     name: 'Pet Calming',
-    description: 'Company for dogs and cats on loud nights',
+    description: 'Company for pets on loud nights',
   },
 } as const;

@@ -32,7 +32,7 @@ export const mixer = {
   removeSoundLabel: 'Remove {{name}} from mix',
   volumeLabel: '{{name}} volume',
   addSound: 'Add a sound',
-  emptyHint: 'Blend up to {{count}} sounds',
+  emptyHint: 'Blend up to {{count}}',
   full: 'Mix holds up to {{count}} sounds',
   timer: 'Timer',
   timerLabel: 'Timer, {{countdown}} left',

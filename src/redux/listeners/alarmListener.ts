@@ -6,9 +6,8 @@ import {selectPermissionStatus} from '../selectors/permissionSelectors';
 import {serializeTask} from '../serializeTask';
 import {advanceAlarms} from '../slices/alarmsSlice';
 import {showToast} from '../slices/toastSlice';
-import {isWriteBlocking} from '../storage/stateStorage';
 import {answerAlarm} from '../thunks/alarmThunks';
-import {reconcileAlarmNotifications} from './alarmNotifications';
+import {createAlarmReconciler} from './alarmNotifications';
 import {createDeadlineTimer} from './deadlineTimer';
 import type {ListenerContext} from './listenerContext';
 
@@ -16,13 +15,9 @@ import type {ListenerContext} from './listenerContext';
 export function startAlarmListener(context: ListenerContext) {
   const {services, persistence, dispatch, getState, watchState} = context;
 
+  const reconcileAlarmNotifications = createAlarmReconciler(context);
   const reconcile = serializeTask(async () => {
-    const {alarms, app} = getState();
-    // An empty list that stands for unreadable alarms must not cancel their notifications.
-    if (isWriteBlocking(app.storageProblem) && alarms.records.length === 0) {
-      return;
-    }
-    await reconcileAlarmNotifications(services, alarms).catch(() => {
+    await reconcileAlarmNotifications().catch(() => {
       // Without the permission iOS refuses to schedule, and the list already warns of that.
       if (selectPermissionStatus(getState(), 'notifications') === 'granted') {
         dispatch(showToast(t('alarm.scheduleFailed')));

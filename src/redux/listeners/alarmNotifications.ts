@@ -7,8 +7,8 @@ import {
 import {createFormatters, type Formatters} from '../../i18n/formatters';
 import {t} from '../../i18n/i18n';
 import type {NotificationPayload} from '../../services/notifier';
-import type {Services} from '../../services/services';
-import type {AlarmsState} from '../slices/alarmsSlice';
+import {isWriteBlocking} from '../storage/stateStorage';
+import type {ListenerContext} from './listenerContext';
 import {reconcileNotifications} from './reconcileNotifications';
 
 const ID_PREFIX = 'alarm-';
@@ -41,24 +41,38 @@ function createPayload(
     : {...content, kind: 'alarm', soundId: alarm.soundId, clip: entry.clip};
 }
 
-/** Makes the OS's alarm notifications equal the plan for `alarms`. Idempotent. */
-export function reconcileAlarmNotifications(
-  {notifier, locale}: Services,
-  {records, ringing}: AlarmsState,
-): Promise<void> {
-  const formatters = createFormatters(locale.getPreferences());
-  const entries = planAlarmNotifications({
-    alarms: records,
-    ringing,
-    now: Date.now(),
-    canLoopSound: notifier.canLoopSound,
-  });
-  return reconcileNotifications(
-    notifier,
-    ID_PREFIX,
-    entries.map(entry => ({
-      at: entry.at,
-      payload: createPayload(entry, formatters),
-    })),
-  );
+/** Returns an idempotent function that makes the OS's alarm notifications equal the plan. */
+export function createAlarmReconciler({
+  services: {notifier, locale},
+  getState,
+}: ListenerContext) {
+  const isStorageBlocked = () => isWriteBlocking(getState().app.storageProblem);
+  const werePreviousAlarmsUnread =
+    isStorageBlocked() && getState().alarms.records.length === 0;
+  let previousPlanIds = new Set<string>();
+
+  return async function reconcileAlarmNotifications() {
+    const {records, ringing} = getState().alarms;
+    const formatters = createFormatters(locale.getPreferences());
+    const plan = planAlarmNotifications({
+      alarms: records,
+      ringing,
+      now: Date.now(),
+      canLoopSound: notifier.canLoopSound,
+    }).map(entry => {
+      const payload = createPayload(entry, formatters);
+      // These replace the alarm's own notification, so one that is late must still be sent.
+      const isSentWhenLate =
+        entry.isForRinging && !previousPlanIds.has(payload.id);
+      return {at: entry.at, payload, isSentWhenLate};
+    });
+
+    // Notifications from an earlier run may belong to alarms that could not be read.
+    const ownsId = (id: string) =>
+      werePreviousAlarmsUnread && isStorageBlocked()
+        ? previousPlanIds.has(id)
+        : id.startsWith(ID_PREFIX);
+    await reconcileNotifications(notifier, ownsId, plan);
+    previousPlanIds = new Set(plan.map(({payload}) => payload.id));
+  };
 }

@@ -5,6 +5,7 @@ import type {Voice} from '../../audio/voice';
 import {getSound} from '../../domain/catalogue';
 import {MINUTE_MS, SECOND_MS} from '../../domain/time';
 import {t} from '../../i18n/i18n';
+import type {RootState} from '../rootReducer';
 import {selectRingingAlarm} from '../selectors/alarmSelectors';
 import {serializeTask} from '../serializeTask';
 import {failRinging, setAlarmPreview} from '../slices/alarmsSlice';
@@ -15,6 +16,11 @@ import type {ListenerContext} from './listenerContext';
 
 const PREVIEW_RAMP_MS = 2 * SECOND_MS;
 const PREVIEW_DURATION_MS = 10 * SECOND_MS;
+
+const selectIsRampSuspended = ({alarms, audio}: RootState) =>
+  audio.isInterrupted &&
+  alarms.ringing !== null &&
+  alarms.ringing.failedAt !== null;
 
 /** Plays the ramp of a ringing alarm, and the editor's preview. */
 export function startAlarmSoundListener(
@@ -28,14 +34,28 @@ export function startAlarmSoundListener(
   let rampVoice: Voice | null = null;
   let previewVoice: Voice | null = null;
 
+  // The notification takes over during a call. The backup itself can also interrupt, on Android.
   watchState(
-    ({alarms}) => [alarms.ringing?.alarmId, alarms.ringing?.rampStartsAt],
+    state => state.audio.isInterrupted,
+    isInterrupted => {
+      if (isInterrupted) {
+        dispatch(failRinging());
+      }
+    },
+  );
+
+  watchState(
+    state => [
+      state.alarms.ringing?.alarmId,
+      state.alarms.ringing?.rampStartsAt,
+      selectIsRampSuspended(state),
+    ],
     () => {
       rampVoice?.stop();
       rampVoice = null;
       const {ringing} = getState().alarms;
       const alarm = selectRingingAlarm(getState());
-      if (ringing && alarm) {
+      if (ringing && alarm && !selectIsRampSuspended(getState())) {
         const ramp = {
           soundId: alarm.soundId,
           maxVolume: alarm.maxVolume,

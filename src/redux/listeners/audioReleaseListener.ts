@@ -2,6 +2,7 @@ import {listNextOccurrences} from '../../domain/alarmSchedule';
 import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../../domain/time';
 import type {RootState} from '../rootReducer';
 import {selectIsAudioInUse} from '../selectors/audioSelectors';
+import {selectIsPlaying} from '../selectors/playerSelectors';
 import {closeAudio} from '../slices/audioSlice';
 import {createDeadlineTimer} from './deadlineTimer';
 import type {ListenerContext} from './listenerContext';
@@ -12,42 +13,67 @@ const STOP_DELAY_MS = SECOND_MS;
 const PAUSE_DELAY_MS = 5 * MINUTE_MS;
 /** Outlasts a call, but not another app that has taken the audio for good. */
 const INTERRUPTION_DELAY_MS = 2 * HOUR_MS;
-/** An alarm due this soon keeps the audio open, so that its ramp can start in the background. */
+/** An alarm due this soon after sounds played keeps the audio open, so that its ramp can start in the background. */
 const ALARM_HOLD_MS = 12 * HOUR_MS;
 
-function getReleaseTime(state: RootState, now: number): number | null {
-  const {alarms, audio, player} = state;
+function isHeldForAlarm(
+  {alarms}: RootState,
+  lastPlayedAt: number | null,
+): boolean {
+  return listNextOccurrences(alarms.records).some(
+    ({alarm, dueAt}) =>
+      alarm.snoozedUntil !== null ||
+      (lastPlayedAt !== null && dueAt - lastPlayedAt <= ALARM_HOLD_MS),
+  );
+}
+
+/** Returns null while the audio must stay open. */
+function getReleaseDelayMs(
+  state: RootState,
+  lastPlayedAt: number | null,
+): number | null {
+  const {audio, player} = state;
   if (!audio.isOpen || selectIsAudioInUse(state)) {
     return null;
   }
-  if (!audio.hasSounded) {
-    return now + STOP_DELAY_MS;
+  const isHeld = isHeldForAlarm(state, lastPlayedAt);
+  if (audio.isInterrupted && (isHeld || player.shouldResumeAfterInterruption)) {
+    return INTERRUPTION_DELAY_MS;
   }
-  const [nextOccurrence] = listNextOccurrences(alarms.records);
-  if (nextOccurrence && nextOccurrence.dueAt - now <= ALARM_HOLD_MS) {
+  if (isHeld) {
     return null;
   }
-  if (player.shouldResumeAfterInterruption) {
-    return now + INTERRUPTION_DELAY_MS;
-  }
-  return now + (player.status === 'paused' ? PAUSE_DELAY_MS : STOP_DELAY_MS);
+  return lastPlayedAt !== null && player.status === 'paused'
+    ? PAUSE_DELAY_MS
+    : STOP_DELAY_MS;
 }
 
 /** Closes the audio once nothing needs it, because an open context renders silence. */
 export function startAudioReleaseListener(context: ListenerContext) {
   const {dispatch, getState, watchState} = context;
-  const releaseTimer = createDeadlineTimer(context, () =>
-    dispatch(closeAudio()),
-  );
+  /** When the player last started or stopped, since the audio was opened. */
+  let lastPlayedAt: number | null = null;
+  const releaseTimer = createDeadlineTimer(context, () => {
+    lastPlayedAt = null;
+    dispatch(closeAudio());
+  });
+
+  watchState(selectIsPlaying, () => {
+    lastPlayedAt = Date.now();
+  });
 
   watchState(
     state => [
       state.audio.isOpen,
+      state.audio.isInterrupted,
       selectIsAudioInUse(state),
       state.player.status,
       state.player.shouldResumeAfterInterruption,
       state.alarms.records,
     ],
-    () => releaseTimer.setDeadline(getReleaseTime(getState(), Date.now())),
+    () => {
+      const delayMs = getReleaseDelayMs(getState(), lastPlayedAt);
+      releaseTimer.setDeadline(delayMs === null ? null : Date.now() + delayMs);
+    },
   );
 }

@@ -5,6 +5,7 @@ import {failRinging} from '../slices/alarmsSlice';
 import {
   beginInterruption,
   endInterruption,
+  failAudioStart,
   openAudio,
 } from '../slices/audioSlice';
 import {pausePlayback} from '../slices/playerSlice';
@@ -21,6 +22,7 @@ export function startAudioSessionListener({
   const {audioOutput, audioSession} = services;
 
   function reportStartFailure() {
+    dispatch(failAudioStart());
     if (selectAudioConsumers(getState()).player) {
       dispatch(pausePlayback());
       dispatch(showToast(t('player.startFailed')));
@@ -51,7 +53,7 @@ export function startAudioSessionListener({
     if (!names.some(name => consumers[name] && !previous[name])) {
       return;
     }
-    dispatch(openAudio({isSounding: consumers.player || consumers.alarm}));
+    dispatch(openAudio());
     return syncAudioSession();
   });
 
@@ -67,11 +69,13 @@ export function startAudioSessionListener({
   );
 
   audioSession.onInterruption(interruption => {
-    dispatch(
-      interruption.type === 'began'
-        ? beginInterruption()
-        : endInterruption({shouldResume: interruption.shouldResume}),
-    );
+    if (interruption.type === 'began') {
+      dispatch(beginInterruption());
+    } else {
+      dispatch(endInterruption({shouldResume: interruption.shouldResume}));
+      // A failed Play during the call has cleared `isInterrupted`, but iOS still needs a resume.
+      syncAudioSession();
+    }
   });
   audioSession.onHeadphonesDisconnect(() => dispatch(pausePlayback()));
 

@@ -1,6 +1,9 @@
 import {nanoid} from '@reduxjs/toolkit';
 import {createCryDetector, type CryEvent} from '../../domain/cry/cryDetector';
-import type {MonitorEvent} from '../../domain/monitor';
+import {
+  MIN_SOOTHING_MASTER_VOLUME,
+  type MonitorEvent,
+} from '../../domain/monitor';
 import {selectIsSoothingMixPlaying} from '../selectors/monitorSelectors';
 import {setLevel, upsertMonitorEvent} from '../slices/monitorSlice';
 import {startSoothing} from '../thunks/monitorThunks';
@@ -21,17 +24,17 @@ export function createCryResponder({
   }
 
   function shouldSoothe({type}: CryEvent): boolean {
-    const {player} = getState();
+    const {audio, player} = getState();
     const isAtFullLevel =
-      selectIsSoothingMixPlaying(getState()) && player.status === 'playing';
+      selectIsSoothingMixPlaying(getState()) &&
+      player.status === 'playing' &&
+      player.masterVolume >= MIN_SOOTHING_MASTER_VOLUME;
     if (type === 'started') {
       return !isAtFullLevel;
     }
     // A parent who paused the mix or chose another sound during this episode is not overruled.
-    return (
-      type === 'continued' &&
-      (player.status === 'fading' || player.status === 'idle')
-    );
+    const hasRunOut = player.status === 'fading' || player.status === 'idle';
+    return type === 'continued' && (hasRunOut || audio.hasStartFailed);
   }
 
   function handleCryEvent(cryEvent: CryEvent) {

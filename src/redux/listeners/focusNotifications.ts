@@ -64,7 +64,7 @@ export function reconcileFocusNotifications(
 ): Promise<void> {
   return reconcileNotifications(
     notifier,
-    ID_PREFIX,
+    id => id.startsWith(ID_PREFIX),
     planFocusNotifications(focus),
   );
 }

@@ -2,10 +2,20 @@ import {t} from '../../i18n/i18n';
 import type {NowPlaying} from '../../services/mediaControls';
 import type {RootState} from '../rootReducer';
 import {selectAudioConsumers} from '../selectors/audioSelectors';
+import {selectMonitorActivity} from '../selectors/monitorSelectors';
 import {selectPlayerTitle} from '../selectors/playerSelectors';
 import {serializeTask} from '../serializeTask';
+import {setAlarmPreview} from '../slices/alarmsSlice';
 import {pausePlayback, resumePlayback} from '../slices/playerSlice';
+import {answerAlarm} from '../thunks/alarmThunks';
 import type {ListenerContext} from './listenerContext';
+
+function getMonitorSubtitle(state: RootState): string {
+  const activity = selectMonitorActivity(state);
+  return activity === 'lost' || activity === 'interrupted'
+    ? t('monitor.stoppedTitle')
+    : t('monitor.isOn');
+}
 
 /** Shown whenever the audio is open, because Android's foreground service depends on it. */
 function selectNowPlaying(state: RootState): NowPlaying | null {
@@ -23,7 +33,7 @@ function selectNowPlaying(state: RootState): NowPlaying | null {
   const idleSubtitle = isAwaitingAlarm ? t('alarm.standingBy') : appName;
   return {
     title: selectPlayerTitle(state) || appName,
-    subtitle: consumers.monitor ? t('monitor.isOn') : idleSubtitle,
+    subtitle: consumers.monitor ? getMonitorSubtitle(state) : idleSubtitle,
     isPlaying: consumers.player,
   };
 }
@@ -45,6 +55,11 @@ export function startMediaControlsListener({
   );
 
   mediaControls.onCommand(command => {
-    dispatch(command === 'play' ? resumePlayback() : pausePlayback());
+    const {alarm, alarmPreview} = selectAudioConsumers(getState());
+    if (!alarm && !alarmPreview) {
+      dispatch(command === 'play' ? resumePlayback() : pausePlayback());
+    } else if (command === 'pause') {
+      dispatch(alarm ? answerAlarm('snooze') : setAlarmPreview(null));
+    }
   });
 }

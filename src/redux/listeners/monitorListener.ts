@@ -1,8 +1,9 @@
 import {DETECTOR_SAMPLE_RATE} from '../../domain/cry/cryDetector';
 import {SECOND_MS} from '../../domain/time';
+import {selectIsRinging} from '../selectors/alarmSelectors';
 import {selectIsMonitorOn} from '../selectors/monitorSelectors';
 import {serializeTask} from '../serializeTask';
-import {setRecording} from '../slices/audioSlice';
+import {openAudio, setRecording} from '../slices/audioSlice';
 import {
   setMicrophoneStatus,
   type MicrophoneStatus,
@@ -39,7 +40,14 @@ export function startMonitorListener(
 
   function handleSamples(samples: Float32Array) {
     // Android delivers exact zeros while another app has the microphone.
-    if (!isCaptureExpected() || samples.every(sample => sample === 0)) {
+    if (samples.every(sample => sample === 0)) {
+      return;
+    }
+    if (!isCaptureExpected()) {
+      // The watchdog's tone must not replace an alarm notification that has taken the audio.
+      if (selectIsRinging(getState())) {
+        watchdog.postpone();
+      }
       return;
     }
     lastAudioAt = Date.now();
@@ -102,6 +110,13 @@ export function startMonitorListener(
       return syncMicrophone();
     },
   );
+
+  // On Android an alarm notification takes the audio focus, and may never return it.
+  watchState(selectIsRinging, isRinging => {
+    if (!isRinging && selectIsMonitorOn(getState())) {
+      dispatch(openAudio());
+    }
+  });
 
   watchState(
     state => state.app.isInForeground,

@@ -6,11 +6,11 @@ import {t} from '../../i18n/i18n';
 import {selectIsPlaying} from '../selectors/playerSelectors';
 import {
   beginFade,
-  isPlayingStatus,
   removeItem,
   restorePlayer,
   stopPlayback,
 } from '../slices/playerSlice';
+import {isPlayingStatus} from '../slices/playerState';
 import {showToast} from '../slices/toastSlice';
 import type {ListenerContext} from './listenerContext';
 

@@ -5,6 +5,7 @@ import {selectPermissionStatus} from './permissionSelectors';
 /** The user wants weather, and the phone allows the location that it needs. */
 export const selectIsWeatherEnabled = (state: RootState) =>
   state.clock.showWeather &&
+  state.clock.hasWeatherConsent &&
   selectPermissionStatus(state, 'location') === 'granted';
 
 /** The last weather position is the only record of where the phone is. */

@@ -2,7 +2,7 @@ import {createSelector} from '@reduxjs/toolkit';
 import {getSound} from '../../domain/catalogue';
 import {getPlayableItems} from '../../domain/mix';
 import type {RootState} from '../rootReducer';
-import {isPlayingStatus} from '../slices/playerSlice';
+import {isPlayingStatus} from '../slices/playerState';
 
 export const selectPlaybackStatus = (state: RootState) => state.player.status;
 

@@ -24,8 +24,28 @@ const initialState: AlarmsState = {records: [], ringing: null, preview: null};
 const findAlarms = (state: AlarmsState, alarmIds: string[]) =>
   state.records.filter(alarm => alarmIds.includes(alarm.id));
 
+function createArming(armedAt: number) {
+  return {armedAt, armedOffsetMin: new Date(armedAt).getTimezoneOffset()};
+}
+
 function createSchedule(enabled: boolean, armedAt: number) {
-  return {enabled, armedAt, snoozedUntil: null, missedAt: null};
+  return {
+    enabled,
+    ...createArming(armedAt),
+    snoozedUntil: null,
+    missedAt: null,
+  };
+}
+
+/**
+ * In another time zone, `armedAt` is another local time, and could make an
+ * occurrence look missed. With the clock set back, it would skip occurrences.
+ */
+function hasTimeChanged(alarm: Alarm, now: number): boolean {
+  return (
+    createArming(alarm.armedAt).armedOffsetMin !== alarm.armedOffsetMin ||
+    alarm.armedAt > now + MINUTE_MS
+  );
 }
 
 /** Answering just before an occurrence is due must still count for that occurrence. */
@@ -110,9 +130,8 @@ const alarmsSlice = createSlice({
         {payload, meta: {now}}: TimedAction<{canRing: boolean}>,
       ) => {
         for (const alarm of state.records) {
-          // Setting the phone's clock back must not skip the occurrences in between.
-          if (alarm.armedAt > now + MINUTE_MS) {
-            alarm.armedAt = now;
+          if (hasTimeChanged(alarm, now)) {
+            Object.assign(alarm, createArming(now));
           }
           expireMissedOccurrences(alarm, now);
         }
@@ -134,9 +153,16 @@ const alarmsSlice = createSlice({
             : null;
       },
     ),
-    failRinging: createTimedCase((state: AlarmsState, {meta}) => {
-      if (state.ringing) {
-        state.ringing.failedAt ??= meta.now;
+    /** Brings the backup notification forward to now, unless it is already due. */
+    failRinging: createTimedCase((state: AlarmsState, {meta: {now}}) => {
+      const {ringing} = state;
+      const alarm = state.records.find(({id}) => id === ringing?.alarmId);
+      if (
+        ringing &&
+        alarm &&
+        now < ringing.rampStartsAt + alarm.rampMin * MINUTE_MS
+      ) {
+        ringing.failedAt ??= now;
       }
     }),
     setAlarmPreview(state, {payload}: PayloadAction<AlarmPreview | null>) {

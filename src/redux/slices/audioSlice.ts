@@ -4,8 +4,8 @@ import {createTimedCase, type TimedAction} from '../actions';
 export interface AudioState {
   /** The audio session, the context and the background service are held. */
   isOpen: boolean;
-  /** The player or an alarm has sounded since the audio was opened. */
-  hasSounded: boolean;
+  /** The latest attempt to open the audio was refused. */
+  hasStartFailed: boolean;
   /** A call or another app has the audio. */
   isInterrupted: boolean;
   isRecording: boolean;
@@ -13,7 +13,7 @@ export interface AudioState {
 
 const initialState: AudioState = {
   isOpen: false,
-  hasSounded: false,
+  hasStartFailed: false,
   isInterrupted: false,
   isRecording: false,
 };
@@ -23,10 +23,13 @@ const audioSlice = createSlice({
   initialState,
   reducers: {
     /** Also takes the audio back from another app. */
-    openAudio(state, {payload}: PayloadAction<{isSounding: boolean}>) {
+    openAudio(state) {
       state.isOpen = true;
       state.isInterrupted = false;
-      state.hasSounded ||= payload.isSounding;
+      state.hasStartFailed = false;
+    },
+    failAudioStart(state) {
+      state.hasStartFailed = true;
     },
     closeAudio: () => initialState,
     beginInterruption: createTimedCase((state: AudioState) => {
@@ -48,6 +51,7 @@ export const {
   beginInterruption,
   closeAudio,
   endInterruption,
+  failAudioStart,
   openAudio,
   setRecording,
 } = audioSlice.actions;

@@ -23,6 +23,7 @@ const initialState: ClockState = {
   colorHex: CLOCK_COLORS.amber,
   brightness: 80,
   showWeather: true,
+  hasWeatherConsent: false,
   weatherCache: null,
   lastWeatherAttemptAt: null,
   weatherStatus: 'idle',

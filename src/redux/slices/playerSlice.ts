@@ -8,115 +8,26 @@ import {
 import {MINUTE_MS} from '../../domain/time';
 import {createTimedCase, type TimedAction} from '../actions';
 import {beginInterruption, closeAudio, endInterruption} from './audioSlice';
+import {
+  assignTimer,
+  enterIdle,
+  enterPaused,
+  enterPlaying,
+  INITIAL_PLAYER_STATE,
+  isPlayingStatus,
+  startTimer,
+  transferToUser,
+  type PlayerOwner,
+  type PlayerSelection,
+  type PlayerState,
+} from './playerState';
 
-export type PlaybackStatus = 'idle' | 'playing' | 'paused' | 'fading';
-
-/** Who chose the current sounds. A tool controls playback only while it is the owner. */
-export type PlayerOwner = 'user' | 'focus' | 'monitor';
-
-export type SleepTimer = {durationMin: number} & (
-  {isRunning: true; endsAt: number} | {isRunning: false; remainingMs: number}
-);
-
-export interface PlayerSelection {
-  items: MixItem[];
-  /** The saved mix that `items` came from. */
-  mixId: string | null;
-}
-
-export interface PlayerState extends PlayerSelection {
-  status: PlaybackStatus;
-  owner: PlayerOwner;
-  masterVolume: number;
-  timer: SleepTimer | null;
-  defaultTimerMin: number | null;
-  /** True until playback starts or the user chooses a timer, and again once idle. */
-  isDefaultTimerPending: boolean;
-  shouldResumeAfterInterruption: boolean;
-}
-
-const initialState: PlayerState = {
-  items: [],
-  mixId: null,
-  status: 'idle',
-  owner: 'user',
-  masterVolume: 100,
-  timer: null,
-  defaultTimerMin: null,
-  isDefaultTimerPending: true,
-  shouldResumeAfterInterruption: false,
-};
-
-export function isPlayingStatus(status: PlaybackStatus): boolean {
-  return status === 'playing' || status === 'fading';
-}
-
-function assignTimer(state: PlayerState, durationMin: number | null) {
-  state.isDefaultTimerPending = false;
-  state.timer =
-    durationMin === null
-      ? null
-      : {durationMin, isRunning: false, remainingMs: durationMin * MINUTE_MS};
-  if (state.status === 'fading') {
-    state.status = 'playing';
-  }
-}
-
-function startTimer(state: PlayerState, now: number) {
-  if (state.timer && !state.timer.isRunning) {
-    const {durationMin, remainingMs} = state.timer;
-    state.timer = {durationMin, isRunning: true, endsAt: now + remainingMs};
-  }
-}
-
-function enterPlaying(state: PlayerState, now: number) {
-  if (state.items.length === 0) {
-    return;
-  }
-  if (state.isDefaultTimerPending) {
-    assignTimer(state, state.defaultTimerMin);
-  }
-  if (!isPlayingStatus(state.status)) {
-    state.status = 'playing';
-  }
-  state.shouldResumeAfterInterruption = false;
-  startTimer(state, now);
-}
-
-function enterPaused(state: PlayerState, now: number) {
-  state.shouldResumeAfterInterruption = false;
-  if (!isPlayingStatus(state.status)) {
-    return;
-  }
-  state.status = 'paused';
-  if (state.timer?.isRunning) {
-    const {durationMin, endsAt} = state.timer;
-    state.timer = {
-      durationMin,
-      isRunning: false,
-      remainingMs: Math.max(0, endsAt - now),
-    };
-  }
-}
-
-function enterIdle(state: PlayerState) {
-  state.status = 'idle';
-  state.timer = null;
-  state.isDefaultTimerPending = true;
-  state.shouldResumeAfterInterruption = false;
-}
-
-/** The focus sound has no timer, so the user's next choice starts as if from idle. */
-function transferToUser(state: PlayerState) {
-  if (state.owner === 'focus' && state.timer === null) {
-    state.isDefaultTimerPending = true;
-  }
-  state.owner = 'user';
-}
+/** A sound chosen after a pause this long starts afresh, without the rest of the old timer. */
+const STALE_PAUSE_MS = 30 * MINUTE_MS;
 
 const playerSlice = createSlice({
   name: 'player',
-  initialState,
+  initialState: INITIAL_PLAYER_STATE,
   reducers: {
     /** Brings the stored items back paused. */
     restorePlayer(state) {
@@ -125,6 +36,12 @@ const playerSlice = createSlice({
     },
     playSelection: createTimedCase(
       (state: PlayerState, {payload, meta}: TimedAction<PlayerSelection>) => {
+        if (
+          state.pausedAt !== null &&
+          meta.now - state.pausedAt > STALE_PAUSE_MS
+        ) {
+          enterIdle(state);
+        }
         state.items = payload.items;
         state.mixId = payload.mixId;
         transferToUser(state);

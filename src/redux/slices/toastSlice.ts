@@ -1,5 +1,5 @@
 import {createSlice, nanoid, type PayloadAction} from '@reduxjs/toolkit';
-import type {PlayerSelection} from './playerSlice';
+import type {PlayerSelection} from './playerState';
 
 export interface Toast {
   id: string;

@@ -1,4 +1,3 @@
-import {nanoid} from '@reduxjs/toolkit';
 import {union} from 'lodash-es';
 import {MAX_ALARMS, type Alarm, type AlarmSettings} from '../../domain/alarm';
 import {getNextAlarmTime, listDueOccurrences} from '../../domain/alarmSchedule';
@@ -46,17 +45,18 @@ export const toggleAlarm =
     }
   };
 
-/** Updates the alarm `alarmId`, or creates one if it is undefined. */
+/** Updates the alarm `alarmId`, or creates it. */
 export const saveAlarm =
-  (settings: AlarmSettings, alarmId?: string): AppThunk =>
-  dispatch => {
-    if (alarmId === undefined && !dispatch(checkAlarmCapacity())) {
+  (settings: AlarmSettings, alarmId: string): AppThunk =>
+  (dispatch, getState) => {
+    const isNew = !getState().alarms.records.some(({id}) => id === alarmId);
+    if (isNew && !dispatch(checkAlarmCapacity())) {
       return;
     }
     dispatch(
       upsertAlarm({
         ...settings,
-        id: alarmId ?? nanoid(),
+        id: alarmId,
         label: normalizeText(settings.label),
       }),
     );

@@ -36,5 +36,5 @@ export const chooseFocusSound = (soundId: string | null) =>
 /** Returns the player to a running set, also from another app that kept the audio. */
 export const restoreFocusSound = (): AppThunk => dispatch => {
   dispatch(setFocusSoundControl(true));
-  dispatch(openAudio({isSounding: false}));
+  dispatch(openAudio());
 };

@@ -1,8 +1,8 @@
 import type {
+  PermissionName,
   PermissionStatus,
   SensorPermission,
 } from '../../services/permissions';
-import {selectPermissionStatus} from '../selectors/permissionSelectors';
 import {recordRefusal, updatePermissions} from '../slices/permissionsSlice';
 import type {AppThunk} from '../types';
 
@@ -19,13 +19,13 @@ export const refreshPermissions =
     );
   };
 
-/** Shows the system prompt, unless the user has already answered it. */
+/** Shows the system prompt, unless the OS reports that it has been answered. */
 export const requestPermission =
   (
     name: SensorPermission | 'notifications',
   ): AppThunk<Promise<PermissionStatus>> =>
   async (dispatch, getState, {services}) => {
-    const knownStatus = selectPermissionStatus(getState(), name);
+    const knownStatus = getState().permissions.statuses[name];
     if (knownStatus === 'granted' || knownStatus === 'denied') {
       return knownStatus;
     }
@@ -35,4 +35,17 @@ export const requestPermission =
       dispatch(recordRefusal(name));
     }
     return status;
+  };
+
+/**
+ * Opens the system settings for a permission that the user refused. If the OS
+ * may prompt again, as after "Ask every time", the prompt comes first.
+ */
+export const resolveDeniedPermission =
+  (name: PermissionName): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, {services}) => {
+    const hasPrompt = name !== 'exactAlarms' && name !== 'fullScreenAlerts';
+    if (!hasPrompt || (await dispatch(requestPermission(name))) !== 'granted') {
+      await services.permissions.openSettings(name);
+    }
   };

@@ -14,8 +14,8 @@ import {
   playSelection,
   removeItem,
   resumePlayback,
-  type PlayerSelection,
 } from '../slices/playerSlice';
+import type {PlayerSelection} from '../slices/playerState';
 import {showToast} from '../slices/toastSlice';
 import type {AppThunk} from '../types';
 

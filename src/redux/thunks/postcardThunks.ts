@@ -2,12 +2,10 @@ import {nanoid} from '@reduxjs/toolkit';
 import {roundCoordinates, type Coordinates} from '../../domain/coordinates';
 import type {Postcard, PostcardContent} from '../../domain/postcard';
 import {t} from '../../i18n/i18n';
-import {selectPermissionStatus} from '../selectors/permissionSelectors';
 import {
   selectIsPostcardSaved,
   selectIsSavingPostcard,
 } from '../selectors/postcardSelectors';
-import {updateClockPrefs} from '../slices/clockSlice';
 import {
   addPostcard,
   beginPostcardSave,
@@ -24,15 +22,9 @@ export type CaptureImage = () => Promise<string>;
 /** Resolves to null if the permission is refused, and rejects without a fix. */
 export const locateBirthPlace =
   (): AppThunk<Promise<Coordinates | null>> =>
-  async (dispatch, getState, {services}) => {
-    const wasGranted =
-      selectPermissionStatus(getState(), 'location') === 'granted';
+  async (dispatch, _getState, {services}) => {
     if ((await dispatch(requestPermission('location'))) !== 'granted') {
       return null;
-    }
-    // A permission given for a postcard is no consent to send coordinates for weather.
-    if (!wasGranted) {
-      dispatch(updateClockPrefs({showWeather: false}));
     }
     return roundCoordinates(await services.location.getCoordinates());
   };

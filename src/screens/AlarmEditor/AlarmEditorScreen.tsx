@@ -1,3 +1,4 @@
+import {nanoid} from '@reduxjs/toolkit';
 import {isEqual, pick} from 'lodash-es';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import {useState} from 'react';
@@ -37,6 +38,8 @@ export function AlarmEditorScreen({route}: ScreenProps<'AlarmEditor'>) {
     ...DEFAULT_ALARM_SETTINGS,
     ...pick(alarm, Object.keys(DEFAULT_ALARM_SETTINGS)),
   });
+  // One id for the life of the screen, so that a double tap on Save makes one alarm.
+  const [newAlarmId] = useState(() => nanoid());
   const [settings, setSettings] = useState(initialSettings);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const discardGuard = useDiscardGuard(!isEqual(settings, initialSettings));
@@ -52,7 +55,7 @@ export function AlarmEditorScreen({route}: ScreenProps<'AlarmEditor'>) {
         showToast(t('alarm.labelTooLong', {limit: MAX_ALARM_LABEL_LENGTH})),
       );
     } else {
-      dispatch(saveAlarm(settings, alarmId));
+      dispatch(saveAlarm(settings, alarmId ?? newAlarmId));
       discardGuard.leaveScreen();
     }
   }

@@ -1,17 +1,18 @@
 import {useTranslation} from 'react-i18next';
 import {shallowEqual} from 'react-redux';
 import {Notice} from '../../components/ui/Notice';
-import {useServices} from '../../hooks/useServices';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {selectMissingAlarmPermissions} from '../../redux/selectors/alarmSelectors';
 import {selectPermissionStatus} from '../../redux/selectors/permissionSelectors';
-import {requestPermission} from '../../redux/thunks/permissionThunks';
+import {
+  requestPermission,
+  resolveDeniedPermission,
+} from '../../redux/thunks/permissionThunks';
 
 /** One notice for each missing permission, with the button that grants it. */
 export function AlarmWarnings() {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const {permissions} = useServices();
   const missingNames = useAppSelector(
     selectMissingAlarmPermissions,
     shallowEqual,
@@ -32,7 +33,7 @@ export function AlarmWarnings() {
             }
           : {
               label: t('common.openSettings'),
-              onPress: () => permissions.openSettings(name),
+              onPress: () => dispatch(resolveDeniedPermission(name)),
             }
       }
     />

@@ -2,6 +2,7 @@ import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
 import {FlatList, View} from 'react-native';
+import {StorageNotice} from '../../components/features/StorageNotice';
 import {Screen} from '../../components/layout/Screen';
 import {useContentPadding} from '../../components/layout/useContentPadding';
 import {AppText} from '../../components/ui/AppText';
@@ -39,8 +40,7 @@ function NextAlarmSummary({alarms}: {alarms: Alarm[]}) {
 
 function SilentModeHint() {
   const {t} = useTranslation();
-  // The system whose notification sounds cannot loop, iOS, also has no alarm channel.
-  const isMutedBySilentMode = !useServices().notifier.canLoopSound;
+  const {isMutedBySilentMode} = useServices().notifier;
   return isMutedBySilentMode ? (
     <AppText variant="caption" isSecondary isCentered style={styles.hint}>
       {t('alarm.silentModeHint')}
@@ -58,6 +58,7 @@ function AlarmList({alarms}: {alarms: Alarm[]}) {
       ListHeaderComponent={
         <>
           <NextAlarmSummary alarms={alarms} />
+          <StorageNotice />
           <AlarmWarnings />
         </>
       }
@@ -87,12 +88,15 @@ export function AlarmsScreen({navigation}: ScreenProps<'Alarms'>) {
       isScrollable={isEmpty}
       footer={<Button label={t('alarm.add')} icon={Plus} onPress={addAlarm} />}>
       {isEmpty ? (
-        <EmptyState
-          icon={AlarmClock}
-          tint="amber"
-          title={t('alarm.emptyTitle')}
-          message={t('alarm.emptyMessage')}
-        />
+        <>
+          <StorageNotice />
+          <EmptyState
+            icon={AlarmClock}
+            tint="amber"
+            title={t('alarm.emptyTitle')}
+            message={t('alarm.emptyMessage')}
+          />
+        </>
       ) : (
         <AlarmList alarms={alarms} />
       )}

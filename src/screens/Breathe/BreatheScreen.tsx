@@ -5,6 +5,7 @@ import {useWindowDimensions, View} from 'react-native';
 import {Screen} from '../../components/layout/Screen';
 import {Button, ButtonRow} from '../../components/ui/Button';
 import {DEFAULT_BREATH_CYCLES} from '../../domain/breathing';
+import {useDoubleTapGuard} from '../../hooks/useDoubleTapGuard';
 import type {ScreenProps} from '../../navigation/routes';
 import {BreathCircle} from './BreathCircle';
 import {CircleText} from './CircleText';
@@ -22,6 +23,7 @@ export function BreatheScreen({navigation}: ScreenProps<'Breathe'>) {
   const [cycleCount, setCycleCount] = useState(DEFAULT_BREATH_CYCLES);
   const {session, startSession, endSession, resetSession} =
     useBreathSession(cycleCount);
+  const guardPress = useDoubleTapGuard(session.status);
   const isLandscape = width > height;
   const circleSize = isLandscape
     ? clamp(height - RESERVED_HEIGHT.landscape, 200, 266)
@@ -37,7 +39,7 @@ export function BreatheScreen({navigation}: ScreenProps<'Breathe'>) {
       <Button
         label={t('breathe.end')}
         variant="secondary"
-        onPress={endSession}
+        onPress={guardPress(endSession)}
       />
     ),
     done: (
@@ -45,11 +47,11 @@ export function BreatheScreen({navigation}: ScreenProps<'Breathe'>) {
         <Button
           label={t('breathe.again')}
           variant="secondary"
-          onPress={resetSession}
+          onPress={guardPress(resetSession)}
         />
         <Button
           label={t('breathe.finish')}
-          onPress={() => navigation.goBack()}
+          onPress={guardPress(() => navigation.goBack())}
         />
       </ButtonRow>
     ),

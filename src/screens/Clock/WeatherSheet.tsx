@@ -3,24 +3,25 @@ import {BottomSheet} from '../../components/sheets/BottomSheet';
 import {AppText} from '../../components/ui/AppText';
 import {Button} from '../../components/ui/Button';
 import {Notice} from '../../components/ui/Notice';
-import {useServices} from '../../hooks/useServices';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {selectPermissionStatus} from '../../redux/selectors/permissionSelectors';
 import {updateClockPrefs} from '../../redux/slices/clockSlice';
-import {requestPermission} from '../../redux/thunks/permissionThunks';
+import {
+  requestPermission,
+  resolveDeniedPermission,
+} from '../../redux/thunks/permissionThunks';
 import {styles} from './styles';
 
 /** Says what weather sends, before the app asks for the location. */
 export function WeatherSheet({onClose}: {onClose(): void}) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const {permissions} = useServices();
   const isDenied = useAppSelector(
     state => selectPermissionStatus(state, 'location') === 'denied',
   );
 
   function closeWithChoice(showWeather: boolean) {
-    dispatch(updateClockPrefs({showWeather}));
+    dispatch(updateClockPrefs({showWeather, hasWeatherConsent: showWeather}));
     onClose();
   }
 
@@ -32,7 +33,7 @@ export function WeatherSheet({onClose}: {onClose(): void}) {
 
   function openLocationSettings() {
     closeWithChoice(true);
-    permissions.openSettings('location');
+    dispatch(resolveDeniedPermission('location'));
   }
 
   return (

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {Notice} from '../../components/ui/Notice';
-import {useServices} from '../../hooks/useServices';
-import {useAppSelector} from '../../hooks/useStore';
+import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {selectPermissionStatus} from '../../redux/selectors/permissionSelectors';
+import {resolveDeniedPermission} from '../../redux/thunks/permissionThunks';
 
 /** The more serious one first. */
 const PERMISSION_NAMES = ['notifications', 'exactAlarms'] as const;
@@ -10,7 +10,7 @@ const PERMISSION_NAMES = ['notifications', 'exactAlarms'] as const;
 /** Says what the user will miss while a permission for the phase alerts is denied. */
 export function AlertsNotice() {
   const {t} = useTranslation();
-  const {permissions} = useServices();
+  const dispatch = useAppDispatch();
   const deniedName = useAppSelector(state =>
     PERMISSION_NAMES.find(
       name => selectPermissionStatus(state, name) === 'denied',
@@ -24,7 +24,7 @@ export function AlertsNotice() {
       message={t(`focus.warnings.${deniedName}`)}
       action={{
         label: t('common.openSettings'),
-        onPress: () => permissions.openSettings(deniedName),
+        onPress: () => dispatch(resolveDeniedPermission(deniedName)),
       }}
     />
   );

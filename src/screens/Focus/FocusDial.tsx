@@ -14,7 +14,7 @@ import {
 import {formatCountdown, HOUR_MS, SECOND_MS} from '../../domain/time';
 import {useNow} from '../../hooks/useNow';
 import {useAppSelector} from '../../hooks/useStore';
-import {useTheme} from '../../theme/ThemeContext';
+import {applyOpacity, useTheme} from '../../theme/ThemeContext';
 import {styles} from './styles';
 
 const VIEW_SIZE = 288;
@@ -86,13 +86,13 @@ export function FocusDial({size}: {size: number}) {
         width={size}
         height={size}
         viewBox={`0 0 ${VIEW_SIZE} ${VIEW_SIZE}`}
-        style={[styles.ring, isPaused && styles.pausedRing]}>
+        style={styles.ring}>
         <ProgressArc
           center={VIEW_SIZE / 2}
           radius={RING_RADIUS}
           strokeWidth={STROKE_WIDTH}
           progress={remainingMs / step.durationMs}
-          color={theme.text}
+          color={applyOpacity(theme.text, isPaused ? 0.5 : 1)}
         />
       </Svg>
       <View accessible role="timer" style={styles.dialText}>

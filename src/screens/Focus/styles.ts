@@ -12,7 +12,6 @@ export const styles = StyleSheet.create({
 
   dial: {alignItems: 'center', justifyContent: 'center'},
   ring: {position: 'absolute', pointerEvents: 'none'},
-  pausedRing: {opacity: 0.5},
   dialText: {alignItems: 'center', paddingTop: 4},
   dialCaption: {fontSize: 15},
   dots: {flexDirection: 'row', gap: 6, marginTop: 10},

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {StorageNotice} from '../../components/features/StorageNotice';
 import {HeroScreen} from '../../components/layout/HeroScreen';
 import {AppText} from '../../components/ui/AppText';
 import {useTheme} from '../../theme/ThemeContext';
@@ -6,7 +7,6 @@ import {CategoryTiles} from './CategoryTiles';
 import {HomeHero} from './HomeHero';
 import {MonitorBanner} from './MonitorBanner';
 import {SavedMixes} from './SavedMixes';
-import {StorageNotice} from './StorageNotice';
 import {useStyles} from './styles';
 import {ToolTiles} from './ToolTiles';
 

@@ -70,10 +70,7 @@ export function VolumeRings() {
       {hasItems ? (
         <PlayPauseButton size={Math.max(52, size * 0.34)} />
       ) : (
-        <AppText
-          variant="chip"
-          isCentered
-          style={{width: Math.max(90, size * 0.42)}}>
+        <AppText variant="chip" isCentered style={{width: size * 0.46}}>
           {t('mixer.emptyHint', {count: MAX_MIX_ITEMS})}
         </AppText>
       )}

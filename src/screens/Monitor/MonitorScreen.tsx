@@ -1,5 +1,6 @@
 import Baby from 'lucide-react-native/icons/baby';
 import MicOff from 'lucide-react-native/icons/mic-off';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Screen} from '../../components/layout/Screen';
@@ -7,7 +8,8 @@ import {AppText} from '../../components/ui/AppText';
 import {Button} from '../../components/ui/Button';
 import {EmptyState} from '../../components/ui/EmptyState';
 import {Notice} from '../../components/ui/Notice';
-import {useServices} from '../../hooks/useServices';
+import {useDoubleTapGuard} from '../../hooks/useDoubleTapGuard';
+import {useIsScreenVisible} from '../../hooks/useIsScreenVisible';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {
   selectIsMonitorOn,
@@ -15,10 +17,14 @@ import {
 } from '../../redux/selectors/monitorSelectors';
 import {selectPermissionStatus} from '../../redux/selectors/permissionSelectors';
 import {startMonitor, stopMonitor} from '../../redux/thunks/monitorThunks';
-import {requestPermission} from '../../redux/thunks/permissionThunks';
+import {
+  requestPermission,
+  resolveDeniedPermission,
+} from '../../redux/thunks/permissionThunks';
 import {EventLog} from './EventLog';
 import {MonitorSettingsCard} from './MonitorSettingsCard';
 import {MonitorStatus} from './MonitorStatus';
+import {SoothingMixSheet} from './SoothingMixSheet';
 import {styles} from './styles';
 
 function Disclaimer() {
@@ -33,11 +39,10 @@ function Disclaimer() {
 function PermissionScreen({isDenied}: {isDenied: boolean}) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const {permissions} = useServices();
   const footer = isDenied ? (
     <Button
       label={t('common.openSettings')}
-      onPress={() => permissions.openSettings('microphone')}
+      onPress={() => dispatch(resolveDeniedPermission('microphone'))}
     />
   ) : (
     <Button
@@ -74,11 +79,13 @@ function StartStopButton() {
   const hasMix = useAppSelector(
     state => selectSoothingMix(state) !== undefined,
   );
+  // Stop lies where Start and a ringing alarm's Stop have just been.
+  const guardPress = useDoubleTapGuard(useIsScreenVisible() && isOn);
   return isOn ? (
     <Button
       label={t('monitor.stop')}
       variant="secondary"
-      onPress={() => dispatch(stopMonitor())}
+      onPress={guardPress(() => dispatch(stopMonitor()))}
     />
   ) : (
     <Button
@@ -91,7 +98,7 @@ function StartStopButton() {
 
 export function MonitorScreen() {
   const {t} = useTranslation();
-  const {permissions} = useServices();
+  const dispatch = useAppDispatch();
   const isOn = useAppSelector(selectIsMonitorOn);
   const microphoneStatus = useAppSelector(state =>
     selectPermissionStatus(state, 'microphone'),
@@ -99,6 +106,7 @@ export function MonitorScreen() {
   const areNotificationsDenied = useAppSelector(
     state => selectPermissionStatus(state, 'notifications') === 'denied',
   );
+  const [isMixSheetOpen, setIsMixSheetOpen] = useState(false);
 
   if (microphoneStatus !== 'granted' && !isOn) {
     return <PermissionScreen isDenied={microphoneStatus === 'denied'} />;
@@ -117,14 +125,18 @@ export function MonitorScreen() {
               message={t('monitor.notificationsOff')}
               action={{
                 label: t('common.openSettings'),
-                onPress: () => permissions.openSettings('notifications'),
+                onPress: () =>
+                  dispatch(resolveDeniedPermission('notifications')),
               }}
             />
           )}
-          <MonitorSettingsCard />
+          <MonitorSettingsCard onChooseMix={() => setIsMixSheetOpen(true)} />
           <Disclaimer />
         </View>
       </EventLog>
+      {isMixSheetOpen && (
+        <SoothingMixSheet onClose={() => setIsMixSheetOpen(false)} />
+      )}
     </Screen>
   );
 }

@@ -1,6 +1,5 @@
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../components/ui/AppText';
@@ -19,7 +18,7 @@ import {
 import {updateMonitorSettings} from '../../redux/slices/monitorSlice';
 import {pausePlayback} from '../../redux/slices/playerSlice';
 import {startSoothing} from '../../redux/thunks/monitorThunks';
-import {SoothingMixSheet, StarterMixOffer} from './SoothingMixSheet';
+import {StarterMixOffer} from './SoothingMixSheet';
 import {styles} from './styles';
 
 const SOOTHING_STEP_MIN = 5;
@@ -44,11 +43,10 @@ function CheckLevelButton() {
   );
 }
 
-function SoothingMixRow() {
+function SoothingMixRow({onChooseMix}: {onChooseMix(): void}) {
   const {t} = useTranslation();
   const mix = useAppSelector(selectSoothingMix);
   const hasSavedMixes = useAppSelector(state => state.mixes.records.length > 0);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
   if (!hasSavedMixes) {
     return <StarterMixOffer />;
   }
@@ -58,25 +56,22 @@ function SoothingMixRow() {
         <LinkRow
           label={t('monitor.soothingMix')}
           description={mix?.name ?? t('monitor.noMixChosen')}
-          onPress={() => setIsSheetOpen(true)}
+          onPress={onChooseMix}
         />
       </View>
       {mix && <CheckLevelButton />}
-      {isSheetOpen && (
-        <SoothingMixSheet onClose={() => setIsSheetOpen(false)} />
-      )}
     </View>
   );
 }
 
-export function MonitorSettingsCard() {
+export function MonitorSettingsCard({onChooseMix}: {onChooseMix(): void}) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const sensitivity = useAppSelector(state => state.monitor.sensitivity);
   const soothingMin = useAppSelector(state => state.monitor.soothingMin);
   return (
     <Card style={styles.settings}>
-      <SoothingMixRow />
+      <SoothingMixRow onChooseMix={onChooseMix} />
       <Divider />
       <ControlRow label={t('monitor.playFor')}>
         <Stepper

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../components/ui/AppText';
 import {Chip} from '../../components/ui/Chip';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {useTimerCountdown} from '../../hooks/useTimerCountdown';
 import {
@@ -31,6 +32,10 @@ export function MonitorStatus() {
     state => selectSoothingMix(state) !== undefined,
   );
   const hasProblem = activity === 'lost' || activity === 'interrupted';
+  const statusText = hasMix
+    ? t(`monitor.activity.${activity}`)
+    : t('monitor.chooseMix');
+  useAnnouncement(statusText);
 
   return (
     <View style={styles.status}>
@@ -40,11 +45,11 @@ export function MonitorStatus() {
       />
       <AppText
         role="status"
-        aria-live="polite"
+
         variant="header"
         isCentered
         color={hasProblem ? theme.warning : undefined}>
-        {hasMix ? t(`monitor.activity.${activity}`) : t('monitor.chooseMix')}
+        {statusText}
       </AppText>
       <AppText variant="caption" isSecondary isCentered style={styles.hint}>
         {activity === 'soothing' ? (
@@ -56,7 +61,7 @@ export function MonitorStatus() {
       {activity === 'interrupted' && (
         <Chip
           label={t('monitor.resume')}
-          onPress={() => dispatch(openAudio({isSounding: false}))}
+          onPress={() => dispatch(openAudio())}
           style={styles.resume}
         />
       )}

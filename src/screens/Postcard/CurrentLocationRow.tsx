@@ -6,10 +6,10 @@ import {LinkRow} from '../../components/ui/ListRow';
 import {Notice} from '../../components/ui/Notice';
 import type {CityIndex} from '../../domain/cities/cityIndex';
 import type {BirthPlace} from '../../domain/postcard';
-import {useServices} from '../../hooks/useServices';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {selectPermissionStatus} from '../../redux/selectors/permissionSelectors';
 import {locateBirthPlace} from '../../redux/thunks/postcardThunks';
+import {resolveDeniedPermission} from '../../redux/thunks/permissionThunks';
 import {createPlaceAt} from './createPlaceAt';
 
 interface CurrentLocationRowProps {
@@ -23,7 +23,6 @@ export function CurrentLocationRow({
 }: CurrentLocationRowProps) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const {permissions} = useServices();
   const [status, setStatus] = useState<
     'idle' | 'locating' | 'refused' | 'failed'
   >('idle');
@@ -77,7 +76,7 @@ export function CurrentLocationRow({
           message={t('postcard.location.denied')}
           action={{
             label: t('common.openSettings'),
-            onPress: () => permissions.openSettings('location'),
+            onPress: () => dispatch(resolveDeniedPermission('location')),
           }}
         />
       )}

@@ -44,6 +44,7 @@ export function createNotifier(): Notifier {
   notifee.setNotificationCategories([ALARM_CATEGORY]);
 
   return {
+    isMutedBySilentMode: Platform.OS === 'ios',
     canLoopSound: Platform.OS === 'android',
     async scheduleNotification(at, payload) {
       const timestamp = getTriggerTime(at);

@@ -1,6 +1,8 @@
 import {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
+import {useFocusEffect} from '@react-navigation/native';
+import {noop} from 'lodash-es';
 import CalendarIcon from 'lucide-react-native/icons/calendar';
-import type {PropsWithChildren} from 'react';
+import {useCallback, type PropsWithChildren} from 'react';
 import {Pressable, Text, type ViewStyle} from 'react-native';
 import {
   BUTTON_HEIGHT,
@@ -39,6 +41,19 @@ function Field({displayText, style, ...pressableProps}: FieldProps) {
   );
 }
 
+/** Closes the dialog when another screen, such as a ringing alarm, covers its own. */
+function useDismissOnBlur(mode: 'date' | 'time') {
+  useFocusEffect(
+    useCallback(
+      () => () => {
+        // It rejects when the activity is gone, and the dialog with it.
+        DateTimePickerAndroid.dismiss(mode).catch(noop);
+      },
+      [mode],
+    ),
+  );
+}
+
 export function DialogTimePicker({
   value,
   onChange,
@@ -46,6 +61,7 @@ export function DialogTimePicker({
   ...fieldProps
 }: TimePickerProps) {
   const styles = useStyles();
+  useDismissOnBlur('time');
 
   function openDialog() {
     DateTimePickerAndroid.open({
@@ -75,6 +91,7 @@ export function DialogDatePicker({
 }: DatePickerProps) {
   const styles = useStyles();
   const theme = useTheme();
+  useDismissOnBlur('date');
 
   function openDialog() {
     DateTimePickerAndroid.open({

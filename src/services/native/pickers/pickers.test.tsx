@@ -5,7 +5,16 @@ import {fireEvent, render, screen} from '@testing-library/react-native';
 import {setPlatform} from '../../../../test/native/setPlatform';
 import {createPickers} from './pickers';
 
+// A screen that is focused for as long as it is mounted.
+jest.mock('@react-navigation/native', () => ({
+  useFocusEffect: effect => require('react').useEffect(effect, [effect]),
+}));
+
 const onChange = jest.fn();
+
+beforeEach(() => {
+  jest.spyOn(DateTimePickerAndroid, 'dismiss').mockResolvedValue(true);
+});
 
 function renderTimePicker() {
   const {TimePicker} = createPickers();
@@ -100,6 +109,14 @@ describe('on Android', () => {
     expect(
       screen.getByRole('button', {name: 'Time', value: {text: '6:30 AM'}}),
     ).toHaveTextContent('6:30 AM');
+  });
+
+  it('dismisses the dialog when its screen loses the focus', () => {
+    renderTimePicker();
+
+    screen.unmount();
+
+    expect(DateTimePickerAndroid.dismiss).toHaveBeenCalledWith('time');
   });
 
   it('reports the time picked in the dialog', () => {

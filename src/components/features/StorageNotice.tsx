@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {Notice} from '../../components/ui/Notice';
+import {Notice} from '../ui/Notice';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {setStorageProblem} from '../../redux/slices/appSlice';
 import {retryStorageWrite} from '../../redux/thunks/storageThunks';
