@@ -1,17 +1,27 @@
 import assert from 'node:assert/strict';
-import {after, before, test} from 'node:test';
+import {after, before, describe, test} from 'node:test';
 import axe from 'axe-core';
+import {updateSettings} from '../src/redux/slices/settingsSlice';
 import {startPreview} from './preview';
 import {loadScenarios, openScenario} from './scenario';
 
-const getAxeOptions = ({isDimmed}) => ({
-  runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'],
-  rules: {
-    // A keyboard rule for browsers; a phone's screen reader scrolls without focus.
-    'scrollable-region-focusable': {enabled: false},
-    'color-contrast': {enabled: !isDimmed},
-  },
-});
+async function listViolations(page, {isDimmed}) {
+  const options = {
+    runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'],
+    rules: {
+      // A keyboard rule for browsers; a phone's screen reader scrolls without focus.
+      'scrollable-region-focusable': {enabled: false},
+      'color-contrast': {enabled: !isDimmed},
+    },
+  };
+  const {violations} = await page.evaluate(
+    axeOptions => window.axe.run(axeOptions),
+    options,
+  );
+  return violations.flatMap(({id, nodes}) =>
+    nodes.map(node => `${id}: ${node.failureSummary} ${node.html}`),
+  );
+}
 
 let preview;
 before(async () => {
@@ -19,23 +29,29 @@ before(async () => {
 });
 after(() => preview.stop());
 
-for (const scenario of loadScenarios()) {
-  for (const theme of ['night', 'day']) {
-    test(`${scenario.name} (${theme}) has no axe violation, console error or outside request`, async () => {
-      const {page, problems} = await openScenario(preview, scenario, theme);
-      await page.clock.resume();
-      await page.evaluate(axe.source);
+describe(
+  'no axe violation, console error or outside request, in either theme',
+  {concurrency: 2},
+  () => {
+    for (const scenario of loadScenarios()) {
+      test(scenario.name, async context => {
+        const {page, problems} = await openScenario(preview, scenario);
+        context.after(() => page.context().close());
+        await page.clock.resume();
+        await page.evaluate(axe.source);
 
-      const {violations} = await page.evaluate(
-        options => window.axe.run(options),
-        getAxeOptions(scenario),
-      );
-      await page.context().close();
+        const nightViolations = await listViolations(page, scenario);
+        await page.evaluate(
+          action => window.preview.store.dispatch(action),
+          updateSettings({theme: 'day'}),
+        );
+        const dayViolations = await listViolations(page, scenario);
 
-      const violationTexts = violations.flatMap(({id, nodes}) =>
-        nodes.map(node => `${id}: ${node.failureSummary} ${node.html}`),
-      );
-      assert.deepEqual([...violationTexts, ...problems], []);
-    });
-  }
-}
+        assert.deepEqual(
+          [...nightViolations, ...dayViolations, ...problems],
+          [],
+        );
+      });
+    }
+  },
+);

@@ -22,6 +22,9 @@ export interface OpenOptions {
   /** Storage entries that exist before the first launch. */
   storedEntries?: Record<string, string>;
   locale?: string;
+  /** Off by default, as under Reduce Motion, because a click during a transition can miss. */
+  isAnimated?: boolean;
+  pixelRatio?: number;
 }
 
 export interface PreviewPage {
@@ -45,7 +48,14 @@ export async function openApp(
   url: string,
   options: OpenOptions = {},
 ): Promise<PreviewPage> {
-  const {theme = 'night', startTime, storedEntries, locale = 'en-GB'} = options;
+  const {
+    theme = 'night',
+    startTime,
+    storedEntries,
+    locale = 'en-GB',
+    isAnimated,
+    pixelRatio = 1,
+  } = options;
   const settings = {theme, isHapticsEnabled: true, isMixedWithOthers: false};
   const entries = {
     'slice/settings': JSON.stringify(settings),
@@ -54,7 +64,8 @@ export async function openApp(
   const page = await browser.newPage({
     locale,
     timezoneId: 'Europe/London',
-    deviceScaleFactor: 2,
+    deviceScaleFactor: pixelRatio,
+    reducedMotion: isAnimated ? 'no-preference' : 'reduce',
     storageState: {
       cookies: [],
       origins: [

@@ -35,12 +35,12 @@ export function loadScenarios(): Scenario[] {
 export async function openScenario(
   preview: Preview,
   scenario: Scenario,
-  theme: OpenOptions['theme'],
+  options?: OpenOptions,
 ) {
   const previewPage = await preview.openApp({
     startTime: START_TIME,
     ...scenario.options,
-    theme,
+    ...options,
   });
   const {page} = previewPage;
   await scenario.setUp(page);

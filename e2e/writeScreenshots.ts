@@ -46,7 +46,10 @@ async function writeScreenshots(namePrefixes: string[]) {
   try {
     for (const scenario of scenarios) {
       for (const theme of ['night', 'day'] as const) {
-        const {page, problems} = await openScenario(preview, scenario, theme);
+        const {page, problems} = await openScenario(preview, scenario, {
+          theme,
+          pixelRatio: 2,
+        });
         for (const size of scenario.sizes ??
           (['small', 'large', 'medium'] as const)) {
           await setPhoneSize(page, size);

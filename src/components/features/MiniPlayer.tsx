@@ -50,7 +50,7 @@ function PlayerSummary({onPress}: {onPress(): void}) {
       onPress={onPress}
       style={styles.summary}>
       <View style={styles.artwork}>
-        <CategoryScene categoryId={categoryId} variant="thumbnail" />
+        <CategoryScene categoryId={categoryId} />
       </View>
       <View style={styles.text}>
         <AppText variant="label" numberOfLines={1}>

@@ -1,10 +1,10 @@
 import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import Svg from 'react-native-svg';
-import {GradientRect} from '../scenes/parts';
+import {GradientRect, type GradientProps} from '../scenes/parts';
 
 /** Fills its parent with a top-to-bottom gradient. */
-export const GradientBackground = memo(({colors}: {colors: string[]}) => {
+export const GradientBackground = memo((gradient: GradientProps) => {
   return (
     <Svg
       aria-hidden
@@ -13,7 +13,7 @@ export const GradientBackground = memo(({colors}: {colors: string[]}) => {
       viewBox="0 0 1 1"
       preserveAspectRatio="none"
       style={styles.fill}>
-      <GradientRect width={1} height={1} colors={colors} />
+      <GradientRect width={1} height={1} {...gradient} />
     </Svg>
   );
 });

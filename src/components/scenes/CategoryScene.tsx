@@ -3,36 +3,36 @@ import type {CategoryId} from '../../domain/catalogue';
 import {CATEGORY_SCENES, SCENE_HEIGHT, SCENE_WIDTH} from './categoryScenes';
 import {GradientRect} from './parts';
 import {SceneCanvas} from './SceneCanvas';
+import {SCRIM} from './SceneCaption';
 
 interface CategorySceneProps {
   categoryId: CategoryId;
-  /** A `tile` and a `header` darken their lower part, so that white text over it is legible. */
-  variant: 'thumbnail' | 'tile' | 'header';
+  /** Crops the foreground, and draws the scrim inside the scene so that it can fade with it. */
+  isHeader?: boolean;
   /** Fades the bottom edge into a dark screen behind it. */
   isFading?: boolean;
 }
 
 const HEADER_HEIGHT = 126;
-const SCRIM_HEIGHT = 72;
-const SCRIM_COLORS = ['#0A1228', '#0A1228', '#0A1228'];
+const SCRIM_HEIGHT = 66;
+const FADE_HEIGHT = 24;
 
 export const CategoryScene = memo(
-  ({categoryId, variant, isFading}: CategorySceneProps) => {
+  ({categoryId, isHeader, isFading}: CategorySceneProps) => {
     const Scene = CATEGORY_SCENES[categoryId];
-    const height = variant === 'header' ? HEADER_HEIGHT : SCENE_HEIGHT;
+    const height = isHeader ? HEADER_HEIGHT : SCENE_HEIGHT;
     return (
       <SceneCanvas
         width={SCENE_WIDTH}
         height={height}
-        fadeStartY={isFading ? height - 24 : undefined}>
+        fadeStartY={isFading ? height - FADE_HEIGHT : undefined}>
         <Scene />
-        {variant !== 'thumbnail' && (
+        {isHeader && (
           <GradientRect
+            {...SCRIM}
             y={height - SCRIM_HEIGHT}
             width={SCENE_WIDTH}
             height={SCRIM_HEIGHT}
-            colors={SCRIM_COLORS}
-            opacities={[0, 0.46, 0.6]}
           />
         )}
       </SceneCanvas>

@@ -19,7 +19,7 @@ function getPseudoRandom(seed: number): number {
   return value - Math.floor(value);
 }
 
-interface GradientProps {
+export interface GradientProps {
   colors: string[];
   /** One for each colour; all 1 by default. */
   opacities?: number[];

@@ -23,11 +23,7 @@ export function CategoryScreen({route}: ScreenProps<'Category'>) {
 
   const hero = (
     <View style={styles.hero}>
-      <CategoryScene
-        categoryId={categoryId}
-        variant="header"
-        isFading={theme.isDark}
-      />
+      <CategoryScene categoryId={categoryId} isHeader isFading={theme.isDark} />
       <View
         style={[
           styles.heroText,

@@ -1,8 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+
 import {TileGrid} from '../../components/layout/TileGrid';
 import {CategoryScene} from '../../components/scenes/CategoryScene';
+import {SceneCaption} from '../../components/scenes/SceneCaption';
 import {AppText} from '../../components/ui/AppText';
 import {Touchable} from '../../components/ui/Touchable';
 import {
@@ -25,15 +26,15 @@ function CategoryTile({categoryId, caption, onPress}: CategoryTileProps) {
   const styles = useStyles();
   return (
     <Touchable onPress={onPress} style={styles.categoryTile}>
-      <CategoryScene categoryId={categoryId} variant="tile" />
-      <View style={styles.categoryText}>
+      <CategoryScene categoryId={categoryId} />
+      <SceneCaption style={styles.categoryText}>
         <AppText variant="label" color={NIGHT_THEME.text}>
           {t(`categories.${categoryId}.name`)}
         </AppText>
         <AppText variant="caption" color={NIGHT_THEME.secondaryText}>
           {caption}
         </AppText>
-      </View>
+      </SceneCaption>
     </Touchable>
   );
 }

@@ -16,11 +16,12 @@ export const useStyles = createThemedStyles(theme => ({
   categoryTile: {
     flexGrow: 1,
     minHeight: 150,
+    paddingTop: 52,
     justifyContent: 'flex-end',
     overflow: 'hidden',
     borderRadius: RADII.tile,
   },
-  categoryText: {gap: 1, padding: 16, paddingRight: 8, paddingTop: 92},
+  categoryText: {gap: 1, padding: 16, paddingRight: 8, paddingTop: 40},
 
   toolTile: {
     flexGrow: 1,
