@@ -46,9 +46,12 @@ describe(
           updateSettings({theme: 'day'}),
         );
         const dayViolations = await listViolations(page, scenario);
+        const unexpectedProblems = problems.filter(
+          problem => !scenario.expectedProblem?.test(problem),
+        );
 
         assert.deepEqual(
-          [...nightViolations, ...dayViolations, ...problems],
+          [...nightViolations, ...dayViolations, ...unexpectedProblems],
           [],
         );
       });

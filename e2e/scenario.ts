@@ -16,6 +16,8 @@ export interface Scenario {
   sizes?: Array<keyof typeof PHONE_SIZES>;
   /** Exempts the scenario from the contrast check, for text that the user has chosen to dim. */
   isDimmed?: boolean;
+  /** A console error that the scenario causes on purpose. */
+  expectedProblem?: RegExp;
   /** Takes the app from Home to the state. */
   setUp(page: Page): Promise<unknown>;
 }

@@ -33,9 +33,22 @@ function getBrowserPreferences(): LocalePreferences {
   };
 }
 
+/** A phone keeps its permissions across launches, and apart from the app's own storage. */
+function createSessionPermissions() {
+  const permissions = new FakePermissions();
+  Object.assign(
+    permissions.statuses,
+    JSON.parse(sessionStorage.getItem('permissions') ?? '{}'),
+  );
+  addEventListener('pagehide', () =>
+    sessionStorage.setItem('permissions', JSON.stringify(permissions.statuses)),
+  );
+  return permissions;
+}
+
 export function createPreviewServices() {
   const preferences = getBrowserPreferences();
-  const permissions = new FakePermissions();
+  const permissions = createSessionPermissions();
   const notifier = new FakeNotifier(permissions, 'android');
   playNotificationSounds(notifier);
 

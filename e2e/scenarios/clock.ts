@@ -9,6 +9,13 @@ function setLocationPermission(page: Page, status: 'granted' | 'denied') {
   );
 }
 
+async function allowWeather(page: Page) {
+  await setLocationPermission(page, 'granted');
+  await page.evaluate(
+    "preview.store.dispatch({type: 'clock/updateClockPrefs', payload: {hasWeatherConsent: true}})",
+  );
+}
+
 async function openClock(page: Page) {
   await pressControl(page, 'Clock');
   await page.clock.runFor(HINT_DURATION_MS);
@@ -20,7 +27,7 @@ function showControls(page: Page) {
 
 /** With weather, and a sound playing on a 30-minute timer. */
 async function openFullClock(page: Page) {
-  await setLocationPermission(page, 'granted');
+  await allowWeather(page);
   await loadSampleData(page);
   await pressControl(page, 'Play Rain night');
   await pressControl(page, /^Open player/);
@@ -97,7 +104,7 @@ export const scenarios: Scenario[] = [
       await page.evaluate(
         'void (preview.services.location.getCoordinates = () => new Promise(() => {}))',
       );
-      await setLocationPermission(page, 'granted');
+      await allowWeather(page);
       await openClock(page);
     },
   },

@@ -43,6 +43,9 @@ export const scenarios: Scenario[] = [
     name: 'home-tools',
     async setUp(page) {
       await playSampleMix(page);
+      await page.evaluate(
+        "preview.actions.setPermissions({notifications: 'granted'})",
+      );
       await scrollToEnd(page);
     },
   },

@@ -15,7 +15,6 @@ export const useStyles = createThemedStyles(theme => ({
 
   categoryTile: {
     flexGrow: 1,
-    minHeight: 150,
     paddingTop: 52,
     justifyContent: 'flex-end',
     overflow: 'hidden',

@@ -5,7 +5,6 @@ import {useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {TimeNumerals} from '../../components/features/TimeNumerals';
 import {ScreenStatusBar} from '../../components/layout/ScreenStatusBar';
-import {useContentPadding} from '../../components/layout/useContentPadding';
 import {AppText} from '../../components/ui/AppText';
 import {Button} from '../../components/ui/Button';
 import {SNOOZE_MIN, type Alarm, type Ringing} from '../../domain/alarm';
@@ -28,8 +27,13 @@ function RingingContent({alarm, ringing}: {alarm: Alarm; ringing: Ringing}) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
-  const paddingHorizontal = useContentPadding();
   const {width, height} = useWindowDimensions();
+  const isLandscape = width > height;
+  const actionsPadding = {
+    paddingLeft: GUTTER,
+    paddingRight: GUTTER + insets.right,
+    paddingBottom: Math.max(insets.bottom, GUTTER),
+  };
   // The screen opens a moment before the alarm is due.
   const time = new Date(Math.max(useNow(MINUTE_MS), ringing.dueAt));
   const greeting = useGreeting(time.getTime());
@@ -46,14 +50,11 @@ function RingingContent({alarm, ringing}: {alarm: Alarm; ringing: Ringing}) {
   }
 
   return (
-    <>
+    <View style={isLandscape ? styles.landscape : styles.portrait}>
       <View
         style={[
           styles.sky,
-          {
-            paddingHorizontal,
-            paddingTop: insets.top + Math.max(8, (height - 400) / 6),
-          },
+          {paddingTop: insets.top + Math.max(GUTTER, (height - 400) / 6)},
         ]}>
         <Sunrise
           startsAt={ringing.rampStartsAt}
@@ -65,7 +66,7 @@ function RingingContent({alarm, ringing}: {alarm: Alarm; ringing: Ringing}) {
         <TimeNumerals
           hour={time.getHours()}
           minute={time.getMinutes()}
-          fontSize={Math.min(width * 0.25, height * 0.2)}
+          fontSize={Math.min(width, height) * 0.25}
         />
         <AppText variant="label" isCentered>
           {[alarm.label, getSound(alarm.soundId).name]
@@ -76,7 +77,8 @@ function RingingContent({alarm, ringing}: {alarm: Alarm; ringing: Ringing}) {
       <View
         style={[
           styles.actions,
-          {paddingHorizontal, paddingBottom: Math.max(insets.bottom, GUTTER)},
+          isLandscape && styles.sideActions,
+          actionsPadding,
         ]}>
         <Button
           label={t('alarm.snooze', {count: SNOOZE_MIN})}
@@ -90,7 +92,7 @@ function RingingContent({alarm, ringing}: {alarm: Alarm; ringing: Ringing}) {
           style={styles.button}
         />
       </View>
-    </>
+    </View>
   );
 }
 
