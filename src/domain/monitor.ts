@@ -22,7 +22,7 @@ export const monitorEventSchema = z.object({
   id: z.string(),
   detectedAt: z.number(),
   durationSec: z.int().min(0),
-  action: z.enum(['soothed', 'ignored_already_playing']),
+  action: z.enum(['soothed', 'ignored_already_playing', 'playback_failed']),
 });
 
 export type MonitorEvent = z.infer<typeof monitorEventSchema>;

@@ -185,6 +185,40 @@ it('tries again during the episode when the audio failed to start', async () => 
   expect(getState().player.status).toBe('playing');
 });
 
+it('logs that the mix could not play when the audio fails to start', async () => {
+  const {microphone, audioOutput, getState} = await createListeningStore();
+  audioOutput.canResume = false;
+
+  await hearCry(microphone);
+  await advanceTime(30_000);
+
+  expect(listActions(getState())).toEqual(['playback_failed']);
+});
+
+it('logs the episode as soothed once a retry starts the mix', async () => {
+  const {microphone, audioOutput, getState} = await createListeningStore();
+  audioOutput.canResume = false;
+  await hearCry(microphone);
+
+  audioOutput.canResume = true;
+  await hearCry(microphone);
+
+  expect(listActions(getState())).toEqual(['soothed']);
+});
+
+it('keeps the log entry of an ended episode when a later start fails', async () => {
+  const {dispatch, microphone, audioOutput, getState} =
+    await createListeningStore();
+  await hearCry(microphone);
+  await advanceTime(30_000);
+  await dispatch(pausePlayback());
+
+  audioOutput.canResume = false;
+  await dispatch(startSoothing());
+
+  expect(listActions(getState())).toEqual(['soothed']);
+});
+
 it('leaves no timer for the parent’s own sound after a level check', async () => {
   const {dispatch, getState} = await createListeningStore();
   await dispatch(startSoothing(), pausePlayback());

@@ -54,7 +54,11 @@ export const monitor = {
   clearLogMessage: 'This can’t be undone.',
   today: 'Today',
   yesterday: 'Yesterday',
-  actions: {soothed: 'Soothed', ignored_already_playing: 'Already playing'},
+  actions: {
+    soothed: 'Soothed',
+    ignored_already_playing: 'Already playing',
+    playback_failed: 'Couldn’t play',
+  },
   criedFor: 'Cried for {{duration}}',
   seconds: '{{count}} s',
   stoppedTitle: 'Baby monitor stopped listening',

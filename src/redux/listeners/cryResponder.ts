@@ -37,6 +37,13 @@ export function createCryResponder({
     return type === 'continued' && (hasRunOut || audio.hasStartFailed);
   }
 
+  function updateEpisode(changes: Partial<MonitorEvent>) {
+    if (episode) {
+      episode = {...episode, ...changes};
+      dispatch(upsertMonitorEvent(episode));
+    }
+  }
+
   function handleCryEvent(cryEvent: CryEvent) {
     if (cryEvent.type === 'started') {
       episode = {
@@ -46,20 +53,24 @@ export function createCryResponder({
         action: 'ignored_already_playing',
       };
     }
-    if (!episode) {
-      return;
-    }
-    const isSoothing = shouldSoothe(cryEvent);
-    if (isSoothing) {
+    updateEpisode({durationSec: Math.round(cryEvent.durationSec)});
+    if (shouldSoothe(cryEvent)) {
+      updateEpisode({action: 'soothed'});
       dispatch(startSoothing());
     }
-    episode = {
-      ...episode,
-      durationSec: Math.round(cryEvent.durationSec),
-      action: isSoothing ? 'soothed' : episode.action,
-    };
-    dispatch(upsertMonitorEvent(episode));
+    if (cryEvent.type === 'ended') {
+      episode = null;
+    }
   }
+
+  watchState(
+    ({audio, player}) => audio.hasStartFailed && player.owner === 'monitor',
+    hasSoothingFailed => {
+      if (hasSoothingFailed) {
+        updateEpisode({action: 'playback_failed'});
+      }
+    },
+  );
 
   watchState(
     ({alarms, monitor}) => [monitor.sensitivity, alarms.ringing !== null],
