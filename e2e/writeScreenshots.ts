@@ -7,11 +7,13 @@ import {loadScenarios, openScenario} from './scenario';
 const OUTPUT_DIRECTORY = 'build/screenshots';
 const LARGE_TEXT_SCALE = 1.5;
 
-/** Imitates the phone's text size setting, from which numerals (40 px and up) are exempt. */
+/** Imitates the phone's text size setting, from which pictures and numerals (40 px and up) are exempt. */
 function enlargeText(page: Page) {
   return page.evaluate(scale => {
     const sizes = [
-      ...document.querySelectorAll<HTMLElement>('[dir="auto"]'),
+      ...document.querySelectorAll<HTMLElement>(
+        '[dir="auto"]:not([role="img"] *)',
+      ),
     ].map(element => {
       const {fontSize, lineHeight} = getComputedStyle(element);
       return {

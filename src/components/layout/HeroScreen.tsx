@@ -13,6 +13,9 @@ import {ScreenStatusBar} from './ScreenStatusBar';
 import {ScreenToastHost} from './ScreenToastHost';
 import {useContentPadding} from './useContentPadding';
 
+/** The scroll offset at which the hero's own heading has passed under the bar. */
+const BAR_TITLE_OFFSET = 140;
+
 interface HeroScreenProps {
   /** A full-bleed scene that scrolls away with the content. */
   hero: ReactNode;
@@ -34,6 +37,7 @@ export function HeroScreen({
   const insets = useSafeAreaInsets();
   const sidePadding = {paddingHorizontal: useContentPadding()};
   const [isBarSolid, setIsBarSolid] = useState(false);
+  const [isBarTitleVisible, setIsBarTitleVisible] = useState(false);
   const solidBarOffset = title ? 80 : 8;
   const barOpacity = useAnimatedStyle(() => ({
     opacity: withTiming(isBarSolid ? 1 : 0, {duration: 200}),
@@ -48,9 +52,10 @@ export function HeroScreen({
         overScrollMode="never"
         bounces={false}
         scrollEventThrottle={32}
-        onScroll={({nativeEvent}) =>
-          setIsBarSolid(nativeEvent.contentOffset.y > solidBarOffset)
-        }
+        onScroll={({nativeEvent: {contentOffset}}) => {
+          setIsBarSolid(contentOffset.y > solidBarOffset);
+          setIsBarTitleVisible(contentOffset.y > BAR_TITLE_OFFSET);
+        }}
         contentContainerStyle={{
           paddingBottom: insets.bottom + MINI_PLAYER_CLEARANCE,
         }}>
@@ -70,7 +75,7 @@ export function HeroScreen({
           {title !== undefined && (
             <View style={[styles.barRow, sidePadding]}>
               <BackButton />
-              {isBarSolid && (
+              {isBarTitleVisible && (
                 <AppText
                   aria-hidden
                   variant="header"

@@ -36,11 +36,7 @@ export function Stepper({
         disabled={value <= min}
         onPress={() => onChange(Math.max(min, value - step))}
       />
-      <AppText
-        variant="label"
-        isCentered
-
-        style={styles.value}>
+      <AppText variant="label" isCentered style={styles.value}>
         {valueText}
       </AppText>
       <IconButton
@@ -55,5 +51,5 @@ export function Stepper({
 
 const styles = StyleSheet.create({
   stepper: {flexDirection: 'row', alignItems: 'center', gap: 2},
-  value: {minWidth: 62, fontVariant: ['tabular-nums']},
+  value: {minWidth: 62, paddingHorizontal: 4, fontVariant: ['tabular-nums']},
 });

@@ -3,9 +3,15 @@ import {GAP, RADII} from '../../theme/metrics';
 
 export const styles = StyleSheet.create({
   ridges: {position: 'absolute', bottom: 0, left: 0, pointerEvents: 'none'},
-  layout: {flexGrow: 1, alignItems: 'center'},
-  portrait: {justifyContent: 'space-evenly', gap: GAP},
-  landscape: {flexDirection: 'row', gap: 32},
+  layout: {flexGrow: 1},
+  portrait: {alignItems: 'center', justifyContent: 'space-evenly', gap: GAP},
+  // Aligned to the top, so that a tall panel cannot push the dial off the screen.
+  landscape: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: 32,
+    paddingTop: GAP,
+  },
   panel: {alignSelf: 'stretch', justifyContent: 'center'},
   sidePanel: {flex: 1},
   cards: {gap: GAP},
