@@ -33,8 +33,9 @@ export function createCryResponder({
       return !isAtFullLevel;
     }
     // A parent who paused the mix or chose another sound during this episode is not overruled.
-    const hasRunOut = player.status === 'fading' || player.status === 'idle';
-    return type === 'continued' && (hasRunOut || audio.hasStartFailed);
+    const hasTimerExpired =
+      player.status === 'fading' || player.status === 'idle';
+    return type === 'continued' && (hasTimerExpired || audio.hasStartFailed);
   }
 
   function updateEpisode(changes: Partial<MonitorEvent>) {
@@ -53,10 +54,12 @@ export function createCryResponder({
         action: 'ignored_already_playing',
       };
     }
-    updateEpisode({durationSec: Math.round(cryEvent.durationSec)});
+    const durationSec = Math.round(cryEvent.durationSec);
     if (shouldSoothe(cryEvent)) {
-      updateEpisode({action: 'soothed'});
+      updateEpisode({durationSec, action: 'soothed'});
       dispatch(startSoothing());
+    } else {
+      updateEpisode({durationSec});
     }
     if (cryEvent.type === 'ended') {
       episode = null;
