@@ -2,11 +2,10 @@ import {min} from 'lodash-es';
 import {RING_TIMEOUT_MS} from '../../domain/alarm';
 import {CLAIM_LEAD_MS, listNextOccurrences} from '../../domain/alarmSchedule';
 import {t} from '../../i18n/i18n';
-import {selectPermissionStatus} from '../selectors/permissionSelectors';
 import {serializeTask} from '../serializeTask';
 import {advanceAlarms} from '../slices/alarmsSlice';
-import {showToast} from '../slices/toastSlice';
 import {answerAlarm} from '../thunks/alarmThunks';
+import {reportScheduleFailure} from '../thunks/permissionThunks';
 import {createAlarmReconciler} from './alarmNotifications';
 import {createDeadlineTimer} from './deadlineTimer';
 import type {ListenerContext} from './listenerContext';
@@ -16,14 +15,11 @@ export function startAlarmListener(context: ListenerContext) {
   const {services, persistence, dispatch, getState, watchState} = context;
 
   const reconcileAlarmNotifications = createAlarmReconciler(context);
-  const reconcile = serializeTask(async () => {
-    await reconcileAlarmNotifications().catch(() => {
-      // Without the permission iOS refuses to schedule, and the list already warns of that.
-      if (selectPermissionStatus(getState(), 'notifications') === 'granted') {
-        dispatch(showToast(t('alarm.scheduleFailed')));
-      }
-    });
-  });
+  const reconcile = serializeTask(() =>
+    reconcileAlarmNotifications().catch(() =>
+      dispatch(reportScheduleFailure(t('alarm.scheduleFailed'))),
+    ),
+  );
 
   const timer = createDeadlineTimer(context, syncAlarms);
 

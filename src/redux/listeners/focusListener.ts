@@ -1,9 +1,8 @@
 import {t} from '../../i18n/i18n';
-import {selectPermissionStatus} from '../selectors/permissionSelectors';
 import {serializeTask} from '../serializeTask';
 import {advanceFocus} from '../slices/focusSlice';
-import {showToast} from '../slices/toastSlice';
 import {isWriteBlocking} from '../storage/stateStorage';
+import {reportScheduleFailure} from '../thunks/permissionThunks';
 import {createDeadlineTimer} from './deadlineTimer';
 import {reconcileFocusNotifications} from './focusNotifications';
 import {startFocusSoundListener} from './focusSoundListener';
@@ -15,13 +14,8 @@ export function startFocusListener(context: ListenerContext) {
   const timer = createDeadlineTimer(context, advanceToNow);
 
   const reconcile = serializeTask(() =>
-    reconcileFocusNotifications(services.notifier, getState().focus).catch(
-      () => {
-        // Without the permission, the screen already says that no alert will come.
-        if (selectPermissionStatus(getState(), 'notifications') === 'granted') {
-          dispatch(showToast(t('focus.scheduleFailed')));
-        }
-      },
+    reconcileFocusNotifications(services.notifier, getState().focus).catch(() =>
+      dispatch(reportScheduleFailure(t('focus.scheduleFailed'))),
     ),
   );
 

@@ -3,7 +3,9 @@ import type {
   PermissionStatus,
   SensorPermission,
 } from '../../services/permissions';
+import {selectPermissionStatus} from '../selectors/permissionSelectors';
 import {recordRefusal, updatePermissions} from '../slices/permissionsSlice';
+import {showToast} from '../slices/toastSlice';
 import type {AppThunk} from '../types';
 
 export const refreshPermissions =
@@ -47,5 +49,14 @@ export const resolveDeniedPermission =
     const hasPrompt = name !== 'exactAlarms' && name !== 'fullScreenAlerts';
     if (!hasPrompt || (await dispatch(requestPermission(name))) !== 'granted') {
       await services.permissions.openSettings(name);
+    }
+  };
+
+/** Without the permission iOS refuses to schedule, and the screens already warn of that. */
+export const reportScheduleFailure =
+  (message: string): AppThunk =>
+  (dispatch, getState) => {
+    if (selectPermissionStatus(getState(), 'notifications') === 'granted') {
+      dispatch(showToast(message));
     }
   };
