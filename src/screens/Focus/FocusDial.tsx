@@ -2,10 +2,10 @@ import {range} from 'lodash-es';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo, View} from 'react-native';
-import Svg from 'react-native-svg';
 import {Halo} from '../../components/scenes/Halo';
 import {AppText} from '../../components/ui/AppText';
 import {ProgressArc} from '../../components/ui/ProgressArc';
+import {RingCanvas} from '../../components/ui/RingCanvas';
 import {
   getCycleCount,
   getFirstStep,
@@ -81,12 +81,7 @@ export function FocusDial({size}: {size: number}) {
   return (
     <View style={[styles.dial, {width: size, height: size}]}>
       <Halo color={theme.text} size={size * 1.3} opacity={0.16} />
-      <Svg
-        aria-hidden
-        width={size}
-        height={size}
-        viewBox={`0 0 ${VIEW_SIZE} ${VIEW_SIZE}`}
-        style={styles.ring}>
+      <RingCanvas size={size} viewSize={VIEW_SIZE}>
         <ProgressArc
           center={VIEW_SIZE / 2}
           radius={RING_RADIUS}
@@ -94,7 +89,7 @@ export function FocusDial({size}: {size: number}) {
           progress={remainingMs / step.durationMs}
           color={applyOpacity(theme.text, isPaused ? 0.5 : 1)}
         />
-      </Svg>
+      </RingCanvas>
       <View accessible role="timer" style={styles.dialText}>
         <AppText variant="button" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
           {phaseName}

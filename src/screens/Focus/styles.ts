@@ -17,7 +17,6 @@ export const styles = StyleSheet.create({
   cards: {gap: GAP},
 
   dial: {alignItems: 'center', justifyContent: 'center'},
-  ring: {position: 'absolute', pointerEvents: 'none'},
   dialText: {alignItems: 'center', paddingTop: 4},
   dialCaption: {fontSize: 15},
   dots: {flexDirection: 'row', gap: 6, marginTop: 10},

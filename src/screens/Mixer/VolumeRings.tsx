@@ -1,11 +1,11 @@
 import {clamp} from 'lodash-es';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
-import Svg from 'react-native-svg';
 import {PlayPauseButton} from '../../components/features/PlayPauseButton';
 import {Halo} from '../../components/scenes/Halo';
 import {AppText} from '../../components/ui/AppText';
 import {ProgressArc} from '../../components/ui/ProgressArc';
+import {RingCanvas} from '../../components/ui/RingCanvas';
 import {MAX_MIX_ITEMS} from '../../domain/mix';
 import {useAppSelector} from '../../hooks/useStore';
 import {
@@ -57,16 +57,11 @@ export function VolumeRings() {
         size={size}
         opacity={isPlaying ? 0.75 : 0.2}
       />
-      <Svg
-        aria-hidden
-        width={size}
-        height={size}
-        viewBox={`0 0 ${VIEW_SIZE} ${VIEW_SIZE}`}
-        style={styles.arcs}>
+      <RingCanvas size={size} viewSize={VIEW_SIZE}>
         {RING_RADII.map((radius, slotIndex) => (
           <VolumeArc key={radius} slotIndex={slotIndex} />
         ))}
-      </Svg>
+      </RingCanvas>
       {hasItems ? (
         <PlayPauseButton size={Math.max(52, size * 0.34)} />
       ) : (

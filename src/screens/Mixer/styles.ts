@@ -10,7 +10,6 @@ export const useStyles = createThemedStyles(theme => ({
     justifyContent: 'center',
     marginBottom: 4,
   },
-  arcs: {position: 'absolute', pointerEvents: 'none'},
   slot: {
     minHeight: SLOT_HEIGHT,
     flexDirection: 'row',

@@ -5,10 +5,11 @@ import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
-import Svg, {Circle, Line} from 'react-native-svg';
+import {Circle, Line} from 'react-native-svg';
 import {Halo} from '../../components/scenes/Halo';
 import {Icon} from '../../components/ui/Icon';
 import {ProgressArc} from '../../components/ui/ProgressArc';
+import {RingCanvas} from '../../components/ui/RingCanvas';
 import {LEVEL_THRESHOLDS_DBFS} from '../../domain/cry/sensitivity';
 import {useIsScreenVisible} from '../../hooks/useIsScreenVisible';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
@@ -88,12 +89,7 @@ export function LevelMeter({
         size={size * 1.15}
         opacity={isListening ? 0.6 : 0.25}
       />
-      <Svg
-        aria-hidden
-        width={size}
-        height={size}
-        viewBox={`0 0 ${VIEW_SIZE} ${VIEW_SIZE}`}
-        style={styles.ring}>
+      <RingCanvas size={size} viewSize={VIEW_SIZE}>
         <Circle
           cx={CENTER}
           cy={CENTER}
@@ -129,7 +125,7 @@ export function LevelMeter({
           strokeLinecap="round"
           transform={`rotate(${threshold * 360} ${CENTER} ${CENTER})`}
         />
-      </Svg>
+      </RingCanvas>
       {isListening ? (
         <LevelBars fraction={level} />
       ) : (

@@ -10,7 +10,6 @@ export const styles = StyleSheet.create({
   hint: {lineHeight: 18, fontVariant: ['tabular-nums']},
   resume: {marginTop: 6},
   meter: {alignItems: 'center', justifyContent: 'center', marginBottom: 4},
-  ring: {position: 'absolute'},
   bars: {flexDirection: 'row', alignItems: 'center', gap: 3},
   bar: {width: 3.5, borderRadius: 2},
 
