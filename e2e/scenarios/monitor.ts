@@ -60,6 +60,20 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'monitor-log-playback-failed',
+    async setUp(page) {
+      await openWithSampleData(page);
+      await page.evaluate(
+        `preview.store.dispatch({
+          type: 'monitor/upsertMonitorEvent',
+          payload: {id: 'failed', detectedAt: Date.now(), durationSec: 32, action: 'playback_failed'},
+        })`,
+      );
+      await page.getByText('Couldn’t play').waitFor();
+      await scrollToEnd(page);
+    },
+  },
+  {
     name: 'monitor-lost',
     async setUp(page) {
       await startListening(page);
