@@ -1,7 +1,6 @@
 import type {Page} from 'playwright-core';
+import {MINUTE_MS} from '../../src/domain/time';
 import {pressControl, type Scenario} from '../scenario';
-
-const MINUTE_MS = 60_000;
 
 const openFocus = (page: Page) => pressControl(page, 'Focus');
 

@@ -23,7 +23,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: 0,
     left: 0,
-
     pointerEvents: 'none',
   },
 });

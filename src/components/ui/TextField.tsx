@@ -51,11 +51,7 @@ export function TextField({
       </View>
       {/* Above the input, where the keyboard cannot cover it. */}
       {error ? (
-        <AppText
-          role="alert"
-
-          variant="chip"
-          color={theme.destructive}>
+        <AppText role="alert" variant="chip" color={theme.destructive}>
           {error}
         </AppText>
       ) : null}

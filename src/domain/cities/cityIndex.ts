@@ -1,3 +1,4 @@
+import {mapValues} from 'lodash-es';
 import type {Coordinates} from '../coordinates';
 
 export const COLUMN_SEPARATOR = '|';
@@ -26,15 +27,7 @@ export interface City extends Coordinates {
 }
 
 export function createCityIndex(data: CityData): CityIndex {
-  return {
-    names: data.names.split(COLUMN_SEPARATOR),
-    nameKeys: data.nameKeys.split(COLUMN_SEPARATOR),
-    latitudes: data.latitudes.split(COLUMN_SEPARATOR),
-    longitudes: data.longitudes.split(COLUMN_SEPARATOR),
-    areaIndexes: data.areaIndexes.split(COLUMN_SEPARATOR),
-    areaLabels: data.areaLabels.split(COLUMN_SEPARATOR),
-    areaKeys: data.areaKeys.split(COLUMN_SEPARATOR),
-  };
+  return mapValues(data, column => column.split(COLUMN_SEPARATOR));
 }
 
 export function getCity(index: CityIndex, row: number): City {

@@ -2,7 +2,7 @@ import {isSouthernHemisphere} from '../../domain/coordinates';
 import type {RootState} from '../rootReducer';
 import {selectPermissionStatus} from './permissionSelectors';
 
-/** The user wants weather, and the phone allows the location that it needs. */
+/** The user has turned weather on, and the phone allows the location that it needs. */
 export const selectIsWeatherEnabled = (state: RootState) =>
   state.clock.showWeather &&
   state.clock.hasWeatherConsent &&

@@ -13,7 +13,7 @@ interface CircleTextProps {
   circleSize: number;
 }
 
-/** Sized to fit the exhaled circle, so it does not follow the phone's text size. */
+/** Sized to fit the exhaled circle, which limits how far it follows the phone's text size. */
 export function CircleText({session, circleSize}: CircleTextProps) {
   const {t} = useTranslation();
   const now = useNow(

@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-
 import {useWindowDimensions} from 'react-native';
 import {TileGrid} from '../../components/layout/TileGrid';
 import {useContentPadding} from '../../components/layout/useContentPadding';

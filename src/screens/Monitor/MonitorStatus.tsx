@@ -45,7 +45,6 @@ export function MonitorStatus() {
       />
       <AppText
         role="status"
-
         variant="header"
         isCentered
         color={hasProblem ? theme.warning : undefined}>
